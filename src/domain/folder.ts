@@ -1,0 +1,8 @@
+import type { Scope } from './scope';
+
+export interface Folder {
+  id: string;
+  scope: Scope;
+  name: string;
+  order: number;
+}

@@ -1,0 +1,6 @@
+/** The shape of both the secure store and AsyncStorage. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
