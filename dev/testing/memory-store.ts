@@ -1,0 +1,9 @@
+import type { KeyValueStore } from '@/platform/key-value-store';
+
+export function createMemoryStore(entries = new Map<string, string>()): KeyValueStore {
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+  };
+}
