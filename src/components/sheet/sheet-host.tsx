@@ -1,0 +1,69 @@
+import BottomSheet, { type BottomSheetMethods } from '@expo/ui/community/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook } from '@/theme/theme';
+import { radii, spacing } from '@/theme/tokens';
+
+import { removeSheet, type SheetEntry, useSheetQueue } from './sheet-queue';
+
+/** The width of a Material 3 sheet on a tablet. */
+const MAX_SHEET_WIDTH = 640;
+/** The handle, and the strip of the screen that stays visible above the sheet. */
+const TOP_CLEARANCE = 72;
+/** A sheet that is closed before it was presented reports no dismissal. */
+const DISMISSAL_TIMEOUT_MS = 800;
+
+function PresentedSheet({ entry }: { entry: SheetEntry }): ReactNode {
+  const { id, content, isClosing } = entry;
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheetMethods>(null);
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const maxHeight =
+    windowHeight - insets.top - TOP_CLEARANCE - Math.max(insets.bottom, keyboardHeight);
+
+  useEffect(() => {
+    if (!isClosing) return;
+    Keyboard.dismiss();
+    sheetRef.current?.close();
+    const timer = setTimeout(() => removeSheet(id), DISMISSAL_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [id, isClosing]);
+
+  return (
+    <BottomSheet
+      backgroundStyle={styles.background}
+      enablePanDownToClose
+      onDismiss={() => removeSheet(id)}
+      ref={sheetRef}
+    >
+      <View style={[styles.content, { maxHeight }, isClosing && styles.closing]}>{content}</View>
+    </BottomSheet>
+  );
+}
+
+/** Presents the sheets that `showSheet` queues. Mounted once, inside every provider. */
+export function SheetHost(): ReactNode {
+  const entry = useSheetQueue((state) => state.entries[0]);
+  return entry ? <PresentedSheet entry={entry} key={entry.id} /> : null;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    backgroundColor: colors.backgroundElevated,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    margin: 'auto',
+    maxWidth: MAX_SHEET_WIDTH,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    padding: 0,
+    paddingTop: spacing.sm,
+  },
+  content: { maxWidth: MAX_SHEET_WIDTH },
+  closing: { pointerEvents: 'none' },
+}));
