@@ -1,0 +1,3 @@
+import type { StoreApi } from 'zustand';
+
+export type AppVisibility = StoreApi<{ isInBackground: boolean }>;
