@@ -114,6 +114,8 @@ export const conversations = sqliteTable(
     extensionIds: json<string[]>().notNull(),
     currentLeafId: text(),
     remoteId: text(),
+    /** Set on a branch: the conversation that its chain of branches started from. */
+    originId: text(),
     createdAt: timestamp().notNull(),
     updatedAt: timestamp().notNull(),
   },
@@ -201,6 +203,10 @@ export const toolCalls = sqliteTable(
   'tool_calls',
   {
     id: text().primaryKey(),
+    /** The id of the call that ran, which its copies in branched conversations share. */
+    originalId: text().notNull(),
+    /** The `originId` of the call's conversation, or its id when it is not a branch. */
+    originId: text().notNull(),
     messageId: messageReference(),
     tool: text().notNull(),
     args: json<JsonObject>().notNull(),
@@ -218,5 +224,7 @@ export const toolCalls = sqliteTable(
   (table) => [
     index('tool_calls_by_message').on(table.messageId),
     index('tool_calls_by_status').on(table.status),
+    index('tool_calls_by_original').on(table.originalId),
+    index('tool_calls_by_origin').on(table.originId, table.tool),
   ],
 );

@@ -3,6 +3,8 @@ import type { Failure } from './failure';
 import type { ModelRef } from './model';
 import type { ToolCall } from './tool-call';
 
+export const MAX_MESSAGE_LENGTH = 32_000;
+
 export type MessageRole = 'user' | 'assistant';
 
 export type MessageState = 'pending' | 'streaming' | 'done' | 'stopped' | 'error';
@@ -39,4 +41,10 @@ export interface BranchMessage extends Message {
   /** Zero-based, in creation order. */
   siblingIndex: number;
   siblingCount: number;
+}
+
+export const UNFINISHED_STATES: MessageState[] = ['pending', 'streaming'];
+
+export function isUnfinished(message: Pick<Message, 'state'>): boolean {
+  return UNFINISHED_STATES.includes(message.state);
 }

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand';
 
 import type { ConversationSettings } from '@/domain/conversation';
+import type { Message } from '@/domain/message';
 import type { Scope } from '@/domain/scope';
 
 /** A reply in progress. Its stored row lags behind by up to one second. */
@@ -16,6 +17,15 @@ export interface LiveReply {
 
 /** Keyed by conversation id. */
 export type LiveReplies = Record<string, LiveReply | undefined>;
+
+/** How a reply ended. It stands in for the stored row while that is `pending` or `streaming`. */
+export interface EndedReply extends Pick<Message, 'text' | 'reasoning' | 'notices' | 'failure'> {
+  messageId: string;
+  state: 'done' | 'stopped' | 'error';
+}
+
+/** The latest of each conversation, keyed by conversation id. */
+export type EndedReplies = Record<string, EndedReply | undefined>;
 
 export interface QuestionInput {
   text: string;
@@ -35,16 +45,22 @@ export type ModelChoice = Pick<ConversationSettings, 'modelRef' | 'modelName'>;
 /**
  * Runs replies outside React, one per conversation. A method that starts a reply resolves once the
  * turn is stored, and rejects with a `FailureError` when nothing was stored. A later failure is
- * stored on the reply.
+ * stored on the reply. While a reply runs, a repeat of the call that started it has no effect, and
+ * any other start in that conversation rejects.
  */
 export interface GenerationManager {
   /** Updated at most once per frame. */
   liveReplies: StoreApi<LiveReplies>;
+  /** Set before the live entry is removed, and also when the reply could not be saved. */
+  endedReplies: StoreApi<EndedReplies>;
   /** Stores the question, a pending reply and the removal of the draft in one transaction. */
   sendMessage(input: SendInput): Promise<void>;
-  /** Adds a sibling of a question and answers it, by default with the conversation's model. */
+  /** Adds a sibling of a question and answers it. `model` becomes the conversation's model. */
   editMessage(messageId: string, input: QuestionInput, model?: ModelChoice): Promise<void>;
-  /** Adds a sibling of a reply, by default with the conversation's model. Also serves Retry. */
+  /**
+   * Adds a sibling of a reply, or a reply to a question, and also serves Retry. `model` becomes the
+   * conversation's model. Does nothing for a message that has left the visible branch.
+   */
   regenerateReply(messageId: string, model?: ModelChoice): Promise<void>;
   /** Resolves once the partial text is stored. */
   stopReply(conversationId: string): Promise<void>;

@@ -20,6 +20,7 @@ CREATE TABLE `conversations` (
 	`extension_ids` text NOT NULL,
 	`current_leaf_id` text,
 	`remote_id` text,
+	`origin_id` text,
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	FOREIGN KEY (`folder_id`) REFERENCES `folders`(`id`) ON UPDATE no action ON DELETE set null
@@ -147,6 +148,8 @@ CREATE TABLE `sites` (
 --> statement-breakpoint
 CREATE TABLE `tool_calls` (
 	`id` text PRIMARY KEY NOT NULL,
+	`original_id` text NOT NULL,
+	`origin_id` text NOT NULL,
 	`message_id` text NOT NULL,
 	`tool` text NOT NULL,
 	`args` text NOT NULL,
@@ -164,4 +167,6 @@ CREATE TABLE `tool_calls` (
 );
 --> statement-breakpoint
 CREATE INDEX `tool_calls_by_message` ON `tool_calls` (`message_id`);--> statement-breakpoint
-CREATE INDEX `tool_calls_by_status` ON `tool_calls` (`status`);
+CREATE INDEX `tool_calls_by_status` ON `tool_calls` (`status`);--> statement-breakpoint
+CREATE INDEX `tool_calls_by_original` ON `tool_calls` (`original_id`);--> statement-breakpoint
+CREATE INDEX `tool_calls_by_origin` ON `tool_calls` (`origin_id`,`tool`);
