@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import type { JsonObject, JsonValue } from '@/domain/json';
+
+/** PHP encodes an empty associative array as `[]`. */
+export function createPhpRecordSchema<Value>(
+  valueSchema: z.ZodType<Value>,
+): z.ZodType<Record<string, Value>> {
+  return z.union([z.record(z.string(), valueSchema), z.tuple([]).transform(() => ({}))]);
+}
+
+export const toolArgumentsSchema: z.ZodType<JsonObject> = createPhpRecordSchema(z.json());
+
+/** Returns the object or array that `text` encodes, and any other text unchanged. */
+export function decodeJsonText(text: string): JsonValue {
+  if (!/^\s*[[{]/.test(text)) return text;
+  try {
+    return JSON.parse(text) as JsonValue;
+  } catch {
+    return text;
+  }
+}
