@@ -14,6 +14,8 @@ const LIGHT_PALETTE = {
   /** Below 4.5:1, so never for readable text. */
   iconDisabled: '#a3a3a3',
   separator: '#00000014',
+  /** Behind light controls that lie over a photo or the camera. */
+  scrim: '#000000a6',
   success: '#046c4e',
   warning: '#9a4708',
   danger: '#b91c1c',
@@ -32,6 +34,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
   textOnAccent: '#141414',
   iconDisabled: '#595959',
   separator: '#ffffff14',
+  scrim: '#000000a6',
   success: '#34d399',
   warning: '#fbbf24',
   danger: '#f87171',

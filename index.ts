@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createDeviceModelServices } from '@/inference/device-model-services';
+import { excludeFromBackup } from '@/platform/backup-exclusion';
+import { expoFileStorage } from '@/platform/expo-file-storage';
+import { expoFileTransfer } from '@/platform/expo-file-transfer';
+import { expoImageEncoder } from '@/platform/expo-image-encoder';
+import { createExpoNetworkStatus } from '@/platform/expo-network-status';
+import { expoPhotoPicker } from '@/platform/expo-photo-picker';
+import { expoQrScanner } from '@/platform/expo-qr-scanner';
+import { expoSecureStore } from '@/platform/expo-secure-store';
+import { expoShareSheet } from '@/platform/expo-share-sheet';
+import { openExpoSqlDriver } from '@/platform/expo-sql-driver';
+import type { AppServices } from '@/runtime/app-services';
+
+const services: AppServices = {
+  openSqlDriver: () => excludeFromBackup().then(openExpoSqlDriver),
+  secureStore: expoSecureStore,
+  keyValueStore: AsyncStorage,
+  files: expoFileStorage,
+  fileTransfer: expoFileTransfer,
+  fetch,
+  createId: randomUUID,
+  network: createExpoNetworkStatus(),
+  qrScanner: expoQrScanner,
+  photoPicker: expoPhotoPicker,
+  imageEncoder: expoImageEncoder,
+  shareSheet: expoShareSheet,
+  localModels: createDeviceModelServices(expoFileStorage),
+};
+
+registerRootComponent(() => createElement(App, { services }));

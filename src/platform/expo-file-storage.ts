@@ -1,0 +1,46 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+import type { FileStorage } from './file-storage';
+
+function findEntry(path: string): File | Directory | null {
+  const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
+  if (!exists) return null;
+  return isDirectory ? new Directory(Paths.document, path) : new File(Paths.document, path);
+}
+
+export const expoFileStorage: FileStorage = {
+  resolveUri: (path) => Paths.join(Paths.document, path),
+
+  async importFile(sourceUri, path) {
+    const destination = new File(Paths.document, path);
+    destination.parentDirectory.create({ idempotent: true, intermediates: true });
+    await new File(sourceUri).move(destination, { overwrite: true });
+  },
+
+  deletePath: async (path) => findEntry(path)?.delete(),
+
+  getSize: async (path) => findEntry(path)?.size ?? null,
+
+  async readPrefix(uri, byteCount) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return handle.readBytes(Math.min(byteCount, file.size));
+    } finally {
+      handle.close();
+    }
+  },
+
+  async writeCacheFile(fileName, text) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    return file.uri;
+  },
+
+  getCacheSize: async () => Paths.cache.size ?? 0,
+
+  clearCache: async () => Paths.cache.list().forEach((entry) => entry.delete()),
+
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+};
