@@ -38,6 +38,7 @@ function createSession(driver: SqlDriver): Session {
       // For `get`, drizzle expects the row itself, or undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }

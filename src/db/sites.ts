@@ -22,13 +22,16 @@ export async function findSite(database: Database, siteId: string): Promise<Site
   return site ?? null;
 }
 
-export async function updateSite(
-  database: Database,
-  siteId: string,
-  changes: Partial<Omit<Site, 'id'>>,
-): Promise<void> {
+export async function renameSite(database: Database, siteId: string, label: string): Promise<void> {
   await database.write(['sites'], (session) =>
-    session.update(sites).set(changes).where(eq(sites.id, siteId)),
+    session.update(sites).set({ label }).where(eq(sites.id, siteId)),
+  );
+}
+
+/** Matches by `tokenRef`, so a late rejection of a replaced token leaves the new one alone. */
+export async function markCredentialRejected(database: Database, tokenRef: string): Promise<void> {
+  await database.write(['sites'], (session) =>
+    session.update(sites).set({ needsRescan: true }).where(eq(sites.tokenRef, tokenRef)),
   );
 }
 
