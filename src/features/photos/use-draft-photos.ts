@@ -1,0 +1,84 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { Linking } from 'react-native';
+
+import { confirmAction } from '@/components/sheet/confirm-sheet';
+import { showMenu } from '@/components/sheet/menu-sheet';
+import { showFailure } from '@/components/ui/toast';
+import { listDraftAttachments, removeDraftAttachment } from '@/db/draft-attachments';
+import { type Attachment, MAX_ATTACHMENT_COUNT } from '@/domain/attachment';
+import { type Failure, FailureError, isFailureKind } from '@/domain/failure';
+import { deleteUnreferencedAttachments } from '@/generation/attachment-cleanup';
+import type { PhotoSource } from '@/platform/photo-services';
+import { createQueryKey } from '@/runtime/query-client';
+import { useRuntime } from '@/runtime/runtime-context';
+
+import { attachPhotos, PHOTO_LIMIT_FAILURE } from './attach-photos';
+
+const NO_VISION_FAILURE: Failure = {
+  kind: 'invalidInput',
+  title: 'This model can’t read photos',
+  detail: 'Pick a model with the eye symbol, then add your photos.',
+};
+
+const NO_PHOTOS: Attachment[] = [];
+
+interface DraftPhotos {
+  photos: Attachment[];
+  isImporting: boolean;
+  addPhotos: () => void;
+  removePhoto: (attachmentId: string) => void;
+}
+
+async function offerSettings({ title, detail }: Failure): Promise<void> {
+  if (await confirmAction({ title, description: detail, confirmLabel: 'Open Settings' })) {
+    await Linking.openSettings();
+  }
+}
+
+export function useDraftPhotos(options: { draftKey: string; canReadPhotos: boolean }): DraftPhotos {
+  const { draftKey, canReadPhotos } = options;
+  const runtime = useRuntime();
+  const { database, services } = runtime;
+  const { data: photos = NO_PHOTOS } = useQuery({
+    queryKey: createQueryKey(['drafts'], 'draftAttachments', draftKey),
+    queryFn: () => listDraftAttachments(database, draftKey),
+  });
+  const importing = useMutation({
+    mutationFn: (uris: string[]) => attachPhotos(runtime, draftKey, uris),
+    onError: showFailure,
+  });
+  const remainingCount = MAX_ATTACHMENT_COUNT - photos.length;
+
+  function pickPhotos(source: PhotoSource): Promise<void> {
+    return services.photoPicker
+      .pickPhotos(source, remainingCount)
+      .then(importing.mutate, (error) =>
+        isFailureKind(error, 'permissionDenied')
+          ? offerSettings(error.failure)
+          : showFailure(error),
+      );
+  }
+
+  function addPhotos(): void {
+    if (!canReadPhotos) return showFailure(new FailureError(NO_VISION_FAILURE));
+    if (remainingCount <= 0) return showFailure(new FailureError(PHOTO_LIMIT_FAILURE));
+    showMenu({
+      title: 'Add photos',
+      subtitle: 'Location data is removed from every photo.',
+      items: [
+        { title: 'Choose from library', icon: Images, onSelect: () => pickPhotos('library') },
+        { title: 'Take a photo', icon: Camera, onSelect: () => pickPhotos('camera') },
+      ],
+    });
+  }
+
+  function removePhoto(attachmentId: string): void {
+    removeDraftAttachment(database, draftKey, attachmentId)
+      .then(() => deleteUnreferencedAttachments(database, services.files))
+      .catch(showFailure);
+  }
+
+  return { photos, isImporting: importing.isPending, addPhotos, removePhoto };
+}
