@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { InsetCardContext } from '@/components/ui/screen';
+import { createStylesHook } from '@/theme/theme';
+import { radii, sizes, spacing } from '@/theme/tokens';
+
+interface SplitViewProps {
+  /** False on a phone, where `children` fill the window. */
+  hasInsetCard: boolean;
+  sidebar: ReactNode;
+  children: ReactNode;
+}
+
+/** `children` keep their position in the tree in both layouts, so rotating keeps their state. */
+export function SplitView({ hasInsetCard, sidebar, children }: SplitViewProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const cardMargins = {
+    marginTop: Math.max(insets.top, spacing.sm),
+    marginBottom: Math.max(insets.bottom, spacing.sm),
+    marginStart: sidebar ? 0 : Math.max(insets.left, spacing.sm),
+    marginEnd: Math.max(insets.right, spacing.sm),
+  };
+  return (
+    <View style={styles.window}>
+      {!!sidebar && <View style={styles.sidebar}>{sidebar}</View>}
+      <View style={[styles.content, hasInsetCard && [styles.card, cardMargins]]}>
+        <InsetCardContext value={hasInsetCard}>{children}</InsetCardContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  window: { backgroundColor: colors.backgroundGrouped, flex: 1, flexDirection: 'row' },
+  sidebar: { width: sizes.sidebarWidth },
+  content: { flex: 1 },
+  card: {
+    borderColor: colors.separator,
+    borderRadius: radii.bubble,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+}));
