@@ -8,3 +8,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('@expo/ui/community/bottom-sheet', () =>
+  jest.requireActual<object>('./bottom-sheet-mock'),
+);

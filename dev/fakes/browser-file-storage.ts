@@ -1,0 +1,65 @@
+import { delMany, entries, set } from 'idb-keyval';
+
+import type { FileStorage } from '@/platform/file-storage';
+
+const FREE_BYTE_COUNT = 24_000_000_000;
+
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}
+
+function sumSizes(blobs: Blob[]): number {
+  return blobs.reduce((total, blob) => total + blob.size, 0);
+}
+
+/** Keeps files in IndexedDB, and hands them out as object URLs. */
+export async function openBrowserFileStorage(): Promise<FileStorage> {
+  const files = new Map<string, { blob: Blob; uri: string }>();
+  const cachedFiles: File[] = [];
+
+  function addFile(path: string, blob: Blob): void {
+    files.set(path, { blob, uri: URL.createObjectURL(blob) });
+  }
+
+  function listFiles(path: string): [string, { blob: Blob }][] {
+    return [...files].filter(([key]) => `${key}/`.startsWith(path.replace(/\/?$/, '/')));
+  }
+
+  for (const [path, blob] of await entries<string, Blob>()) addFile(path, blob);
+
+  return {
+    resolveUri: (path) => files.get(path)?.uri ?? 'data:,',
+
+    async importFile(sourceUri, path) {
+      const blob = await readBlob(sourceUri);
+      await set(path, blob);
+      addFile(path, blob);
+    },
+
+    async deletePath(path) {
+      const paths = listFiles(path).map(([key]) => key);
+      paths.forEach((key) => files.delete(key));
+      await delMany(paths);
+    },
+
+    async getSize(path) {
+      const blobs = listFiles(path).map(([, file]) => file.blob);
+      return blobs.length > 0 ? sumSizes(blobs) : null;
+    },
+
+    async readPrefix(uri, byteCount) {
+      return new Uint8Array(await (await readBlob(uri)).slice(0, byteCount).arrayBuffer());
+    },
+
+    async writeCacheFile(fileName, text) {
+      const file = new File([text], fileName);
+      cachedFiles.push(file);
+      // The share sheet's stand-in reads the file name from the fragment.
+      return `${URL.createObjectURL(file)}#${encodeURIComponent(fileName)}`;
+    },
+
+    getCacheSize: async () => sumSizes(cachedFiles),
+    clearCache: async () => void cachedFiles.splice(0),
+    getFreeByteCount: async () => FREE_BYTE_COUNT,
+  };
+}
