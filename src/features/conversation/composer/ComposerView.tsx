@@ -1,0 +1,128 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { findQuestionFailure } from '@/domain/question';
+import { createStylesHook, useTheme } from '@/theme/theme';
+import { radii, sizes, spacing, typography } from '@/theme/tokens';
+
+import { StopButton } from './StopButton';
+
+const MAX_LINE_COUNT = 6;
+const LINE_HEIGHT = typography.label.lineHeight;
+const INPUT_PADDING_TOP = 14;
+const INPUT_PADDING_BOTTOM = 8;
+
+interface ComposerViewProps {
+  text: string;
+  placeholder: string;
+  photoCount: number;
+  /** Blocks Send, for example while a photo is being imported. */
+  isBusy?: boolean;
+  autoFocus?: boolean;
+  /** Above the field: the photo strip, or the bar of an edit. */
+  header?: ReactNode;
+  chips?: ReactNode;
+  inputRef?: Ref<TextInput>;
+  onChangeText: (text: string) => void;
+  onSend: () => void;
+  onAddPhotos?: () => void;
+  /** While set, Stop replaces Send. */
+  onStop?: () => void;
+}
+
+export function ComposerView({ inputRef, ...props }: ComposerViewProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const maxHeight =
+    MAX_LINE_COUNT * LINE_HEIGHT * fontScale + INPUT_PADDING_TOP + INPUT_PADDING_BOTTOM;
+  const failure = findQuestionFailure(props.text, props.photoCount);
+  // An empty composer disables Send, and needs no explanation.
+  const visibleFailure = props.text.trim() === '' ? null : failure;
+
+  return (
+    <View style={[styles.composer, visibleFailure && styles.invalid]}>
+      {props.header}
+      <TextInput
+        aria-label="Message"
+        autoFocus={props.autoFocus}
+        keyboardAppearance={scheme}
+        multiline
+        onChangeText={props.onChangeText}
+        placeholder={props.placeholder}
+        placeholderTextColor={colors.textSecondary}
+        ref={inputRef}
+        selectionColor={colors.accent}
+        style={[styles.input, { maxHeight }]}
+        value={props.text}
+      />
+      {visibleFailure && (
+        <Text aria-live="polite" color="danger" role="alert" style={styles.error} variant="caption">
+          {`${visibleFailure.title}. ${visibleFailure.detail}`}
+        </Text>
+      )}
+      <View style={styles.toolbar}>
+        {props.onAddPhotos && (
+          <IconButton icon={Plus} iconSize={22} label="Add photos" onPress={props.onAddPhotos} />
+        )}
+        <ScrollView
+          contentContainerStyle={styles.chips}
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+        >
+          {props.chips}
+        </ScrollView>
+        {props.onStop ? (
+          <StopButton onPress={props.onStop} />
+        ) : (
+          <IconButton
+            color="textOnAccent"
+            fill="accent"
+            icon={ArrowUp}
+            isDisabled={failure !== null || props.isBusy}
+            label="Send"
+            onPress={props.onSend}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  composer: {
+    backgroundColor: colors.backgroundElevated,
+    borderColor: colors.separator,
+    borderRadius: radii.composer,
+    borderWidth: 1,
+    flexShrink: 1,
+  },
+  invalid: { borderColor: colors.danger },
+  input: {
+    color: colors.textPrimary,
+    flexShrink: 1,
+    fontFamily: typography.message.fontFamily,
+    fontSize: typography.message.fontSize,
+    lineHeight: LINE_HEIGHT,
+    minHeight: sizes.touchTarget,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    paddingBottom: INPUT_PADDING_BOTTOM,
+    paddingHorizontal: spacing.lg,
+    paddingTop: INPUT_PADDING_TOP,
+    textAlignVertical: 'top',
+  },
+  error: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  toolbar: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.xs,
+  },
+  chips: { alignItems: 'center', gap: 6, paddingEnd: spacing.sm },
+}));

@@ -1,0 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+
+/** A quiet line about a message, such as "Stopped". */
+export function MessageNote({ icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+  return (
+    <View style={styles.note}>
+      <View style={styles.icon}>
+        <Icon color="textSecondary" icon={icon} size={14} />
+      </View>
+      <Text color="textSecondary" style={styles.text} variant="caption">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', gap: 6 },
+  icon: { paddingTop: 2 },
+  text: { flexShrink: 1 },
+});
