@@ -4,7 +4,6 @@ import type { ConversationSettings } from '@/domain/conversation';
 import { createConversationTitle } from '@/domain/conversation-title';
 import { FailureError } from '@/domain/failure';
 import type { Message } from '@/domain/message';
-import type { ModelRef } from '@/domain/model';
 import { assertModelAllowed, isLocalOnlyModel, shouldMarkLocalOnly } from '@/domain/privacy';
 import type { Scope } from '@/domain/scope';
 
@@ -183,10 +182,10 @@ export function storeEditedTurn(
 async function markUnsentQuestionLocalOnly(
   session: Session,
   { conversation, questionId }: Turn,
-  modelRef: ModelRef,
 ): Promise<void> {
   const isChild = matchChildrenOf(conversation.id, questionId);
-  if (!shouldMarkLocalOnly(await selectBranchMessages(session, isChild), modelRef)) return;
+  const replies = await selectBranchMessages(session, isChild);
+  if (!shouldMarkLocalOnly(replies, conversation.modelRef)) return;
   await session
     .update(messages)
     .set({ isLocalOnly: true })
@@ -209,7 +208,7 @@ export function storeRegeneratedTurn(
 
     const { isImageRequest } = message;
     const turn = { conversation, questionId, replyId: createId(), isImageRequest };
-    await markUnsentQuestionLocalOnly(session, turn, conversation.modelRef);
+    await markUnsentQuestionLocalOnly(session, turn);
     return insertReply(session, turn);
   });
 }

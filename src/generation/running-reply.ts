@@ -123,7 +123,8 @@ export class RunningReply {
     this.unsavedImageUrls.forEach((url) => linkImage({ buffer }, url));
     buffer.close();
 
-    const rejectionReason = state === 'stopped' ? 'stopped' : 'disconnected';
+    const isEndedByApp = state === 'stopped' || failure?.kind === 'storage';
+    const rejectionReason = isEndedByApp ? 'stopped' : 'disconnected';
     await this.toolCalls.close(rejectionReason);
     const reply = { ...buffer.content, messageId: turn.replyId, state, failure };
     await this.host.endWriter.save(turn.conversation.id, reply, rejectionReason);

@@ -117,6 +117,8 @@ export class ToolCallTracker {
   /** Allows no further approval, and resolves once the queued steps are stored. */
   close(reason: RejectionReason): Promise<void> {
     this.closeReason = reason;
+    this.rejectAwaitingCalls(reason);
+    // A call remains only when its rejection could not be stored. The client still gets an answer.
     return this.runStep(async () => {
       [...this.awaitingCalls.keys()].forEach((id) => this.settleCall(id, REJECTION));
     });

@@ -1,0 +1,25 @@
+import type { SqlDriver } from '@/platform/sql-driver';
+
+export interface FaultySqlDriver extends SqlDriver {
+  /** The transactions begun since the driver was created. */
+  writeCount: number;
+  /** Whether the transaction with this zero-based index fails at its commit, as on a full disk. */
+  shouldFailWrite: (writeIndex: number) => boolean;
+}
+
+export function createFaultySqlDriver(driver: SqlDriver): FaultySqlDriver {
+  const faultyDriver: FaultySqlDriver = {
+    writeCount: 0,
+    shouldFailWrite: () => false,
+    async executeQuery(sql, params) {
+      if (sql.startsWith('BEGIN')) faultyDriver.writeCount++;
+      if (sql === 'COMMIT' && faultyDriver.shouldFailWrite(faultyDriver.writeCount - 1)) {
+        // SQLite rolls the transaction back itself after SQLITE_FULL.
+        await driver.executeQuery('ROLLBACK', []);
+        throw new Error('SQLITE_FULL: database or disk is full');
+      }
+      return driver.executeQuery(sql, params);
+    },
+  };
+  return faultyDriver;
+}
