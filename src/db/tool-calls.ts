@@ -29,6 +29,13 @@ export function selectToolCallsOfMessages(
     .orderBy(REQUEST_ORDER);
 }
 
+export async function findToolCall(database: Database, id: string): Promise<ToolCall | null> {
+  const [call] = await database.read((session) =>
+    session.select(toolCallColumns).from(toolCalls).where(eq(toolCalls.id, id)),
+  );
+  return call ?? null;
+}
+
 /** The call that is next to be decided. Its query topic is `messages`. */
 export async function findAwaitingToolCall(
   database: Database,
