@@ -1,15 +1,15 @@
 import type { CameraPermission } from '@/platform/qr-scanner';
 
+import type { TestCode } from './sites/fake-site';
+
+/** What an end-to-end test can set for the preview's scanner. */
 export interface PreviewSettings {
-  testCodes: { label: string; payload: string }[];
+  testCodes?: TestCode[];
   permission?: CameraPermission;
 }
 
-/** The localStorage key under which a test overrides what `npm run dev` passes in. */
 export const PREVIEW_SETTINGS_KEY = 'previewSettings';
 
 export function readPreviewSettings(): PreviewSettings {
-  const json =
-    localStorage.getItem(PREVIEW_SETTINGS_KEY) ?? process.env.EXPO_PUBLIC_PREVIEW_SETTINGS;
-  return json ? (JSON.parse(json) as PreviewSettings) : { testCodes: [] };
+  return JSON.parse(localStorage.getItem(PREVIEW_SETTINGS_KEY) ?? '{}') as PreviewSettings;
 }
