@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { BYTES_PER_MB } from '@/domain/local-model';
 import { startExpoDownload } from '@/platform/expo-model-downloader';
 import { pickExpoModelFile } from '@/platform/expo-model-file-picker';
+import { withExpoScaledPhotos } from '@/platform/expo-scaled-photos';
 import type { FileStorage } from '@/platform/file-storage';
 import { createNativeAppVisibility } from '@/platform/native-app-visibility';
 
@@ -22,7 +23,7 @@ export function createDeviceModelServices(files: FileStorage): LocalModelService
       files,
       startFileDownload: startExpoDownload,
       loadContext: (params) => initLlama({ ...params, n_gpu_layers: GPU_LAYER_COUNT }),
-      withScaledPhotos: (uris, operation) => operation(uris),
+      withScaledPhotos: withExpoScaledPhotos,
       appVisibility: createNativeAppVisibility(),
     }),
     pickModelFile: pickExpoModelFile,

@@ -41,9 +41,7 @@ export class ModelSession {
   /** Any rejection other than a `FailureError` is a native error, after which it must be released. */
   async generateReply(request: LocalReplyRequest, listener: ReplyListener): Promise<void> {
     const { signal, onEvent } = listener;
-    const history = alternateRoles(this.omitUnreadablePhotos(request.messages, listener));
-    if (history.at(-1)?.role !== 'user') throw new FailureError(EMPTY_REPLY);
-
+    const history = alternateRoles(request.messages);
     const cachedStartIndex = this.findCachedStartIndex(request.conversationId, history);
     this.cachedTurn = null;
     const candidates = history.slice(cachedStartIndex ?? 0);
@@ -79,17 +77,6 @@ export class ModelSession {
 
   release(): Promise<void> {
     return this.context.release();
-  }
-
-  private omitUnreadablePhotos(
-    messages: LocalPromptMessage[],
-    { onEvent }: ReplyListener,
-  ): LocalPromptMessage[] {
-    if (this.model.projectorFileName || messages.every(({ photoUris }) => !photoUris.length)) {
-      return messages;
-    }
-    onEvent({ type: 'notice', notice: 'photosOmitted' });
-    return messages.map((message) => ({ ...message, photoUris: [] }));
   }
 
   /** Null unless `history` is the cached turn followed by one new question. */

@@ -1,0 +1,1 @@
+export { ModelLibraryScreen as default } from '@/features/model-library/ModelLibraryScreen';

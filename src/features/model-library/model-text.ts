@@ -1,0 +1,34 @@
+import { FAMILY_LABELS, type LocalModel } from '@/domain/local-model';
+
+const megabyteFormat = new Intl.NumberFormat('en', { maximumFractionDigits: 0 });
+
+export function formatMegabytes(sizeMb: number): string {
+  return `${megabyteFormat.format(sizeMb)} MB`;
+}
+
+export function formatRam(model: LocalModel): string {
+  return `${model.minRamMb / 1000} GB`;
+}
+
+export function describeRequirements(model: LocalModel): string {
+  return `${FAMILY_LABELS[model.family]} · ${formatMegabytes(model.sizeMb)} · ${formatRam(model)} RAM`;
+}
+
+export function describeCapabilities({ projectorFileName, license }: LocalModel): string {
+  return `${projectorFileName ? 'Reads photos' : 'Text only'} · ${license ?? 'Imported'}`;
+}
+
+export function describeProgress(fraction: number, sizeMb: number): string {
+  const receivedMb = megabyteFormat.format(fraction * sizeMb);
+  return `${receivedMb} of ${formatMegabytes(sizeMb)} · ${Math.floor(fraction * 100)}%`;
+}
+
+export function describeTimeLeft(seconds: number): string {
+  if (seconds < 55) return `About ${Math.max(5, Math.ceil(seconds / 5) * 5)} sec left`;
+  const minutes = Math.round(seconds / 60);
+  return minutes < 90 ? `About ${minutes} min left` : `About ${Math.round(minutes / 60)} hr left`;
+}
+
+export function formatAddress(address: string): string {
+  return address.replace(/^https:\/\//, '');
+}
