@@ -7,7 +7,7 @@ import type { ModelRef } from '@/domain/model';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/domain/preferences';
 import { DEVICE_SCOPE, type Scope } from '@/domain/scope';
 import type { KeyValueStore } from '@/platform/key-value-store';
-import type { CallSite } from '@/site/site-client';
+import type { SiteRegistry } from '@/site/site-registry';
 
 import {
   applyFetchedValues,
@@ -26,11 +26,7 @@ type Records = Record<Scope, ScopePreferences>;
 
 export interface PreferencesDependencies {
   keyValueStore: KeyValueStore;
-  sites: {
-    activeScope: StoreApi<{ scope: Scope }>;
-    callSite: CallSite;
-    onSiteSynced(listener: (siteId: string) => void): () => void;
-  };
+  sites: Pick<SiteRegistry, 'activeScope' | 'callSite' | 'onSiteSynced'>;
 }
 
 export interface PreferencesStore {
