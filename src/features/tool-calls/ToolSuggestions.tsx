@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
 
 import type { Scope } from '@/domain/scope';
+import { suggestTasks } from '@/domain/tools/task-suggestions';
+import { useCatalog } from '@/runtime/site-hooks';
 
-export function ToolSuggestions(_props: {
+import { ToolSuggestionsView } from './ToolSuggestionsView';
+
+interface ToolSuggestionsProps {
   scope: Scope;
   onSelect: (prompt: string) => void;
-}): ReactNode {
-  return null;
+}
+
+export function ToolSuggestions({ scope, onSelect }: ToolSuggestionsProps): ReactNode {
+  const tools = useCatalog(scope).data?.tools ?? [];
+  return <ToolSuggestionsView onSelect={onSelect} suggestions={suggestTasks(tools)} />;
 }

@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { escapeHiddenCharacters } from '@/domain/tools/visible-text';
+import type { DiffSpan } from '@/domain/tools/word-diff';
+import { createTint } from '@/theme/colors';
+import { createStylesHook } from '@/theme/theme';
+import { spacing } from '@/theme/tokens';
+
+const LABEL_WIDTH = 60;
+
+interface ValueChangeProps {
+  label: string;
+  before: string | null;
+  after: string;
+}
+
+function formatValue(value: string): string {
+  return escapeHiddenCharacters(value) || 'Empty';
+}
+
+/** A short field: the old value struck through, above the new one. */
+export function ValueChange({ label, before, after }: ValueChangeProps): ReactNode {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const origin = before === null ? '' : `from ${formatValue(before)} to `;
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${origin}${formatValue(after)}`}
+      role="group"
+      style={styles.valueRow}
+    >
+      <Text
+        color="textSecondary"
+        style={[styles.label, { minWidth: LABEL_WIDTH * fontScale }]}
+        variant="caption"
+      >
+        {label}
+      </Text>
+      <View style={styles.values}>
+        {before !== null && (
+          <Text color="textSecondary" style={before !== '' && styles.struck}>
+            {formatValue(before)}
+          </Text>
+        )}
+        <Text color={after ? 'textPrimary' : 'textSecondary'} variant="rowStrong">
+          {formatValue(after)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const SPOKEN_PREFIXES = { unchanged: '', omitted: '', removed: 'Removed: ', added: 'Added: ' };
+
+interface DiffChunkProps {
+  /** Set on a field's first chunk. */
+  label: string | null;
+  spans: DiffSpan[];
+  isLastChunk: boolean;
+}
+
+/** A part of a word diff. Lines mark the changes as well as colours do. */
+export function DiffChunk({ label, spans, isLastChunk }: DiffChunkProps): ReactNode {
+  const styles = useStyles();
+  const spokenText = spans.map(({ type, text }) => SPOKEN_PREFIXES[type] + text.trim()).join('. ');
+  return (
+    <View
+      accessible
+      aria-label={label === null ? spokenText : `${label}: ${spokenText}`}
+      role="group"
+      style={[styles.chunk, isLastChunk && styles.lastChunk]}
+    >
+      {label !== null && (
+        <Text color="textSecondary" style={styles.chunkLabel} variant="caption">
+          {label}
+        </Text>
+      )}
+      <Text style={styles.prose}>
+        {spans.map(({ type, text }, index) => (
+          <Text key={index} style={[styles.prose, styles[type]]}>
+            {text}
+          </Text>
+        ))}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  valueRow: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md },
+  label: { maxWidth: '40%', paddingTop: 1 },
+  values: { flex: 1, gap: spacing.xxs },
+  struck: { textDecorationLine: 'line-through' },
+  chunk: { paddingHorizontal: 14 },
+  lastChunk: { paddingBottom: spacing.md },
+  chunkLabel: { paddingBottom: spacing.xs, paddingTop: spacing.md },
+  prose: { lineHeight: 22 },
+  unchanged: { color: colors.textPrimary },
+  omitted: { color: colors.textSecondary },
+  removed: {
+    backgroundColor: createTint(colors.danger),
+    color: colors.danger,
+    textDecorationLine: 'line-through',
+  },
+  added: {
+    backgroundColor: createTint(colors.success),
+    color: colors.success,
+    textDecorationLine: 'underline',
+  },
+}));

@@ -1,0 +1,78 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { FailureCard } from '@/components/ui/failure-card';
+import type { Failure } from '@/domain/failure';
+import type { ToolCall } from '@/domain/tool-call';
+import { decodeJson } from '@/domain/tools/json-values';
+import { describeAction } from '@/domain/tools/tool-action';
+import { describeCallState } from '@/domain/tools/tool-call-state';
+
+import { createJsonRows } from './JsonRows';
+import { PHASE_APPEARANCES } from './phase-appearance';
+import { ToolNotice } from './ToolNotice';
+import { ToolSheetLayout } from './ToolSheetLayout';
+
+/** The search for the outcome of an approved call that the site never answered. */
+export interface OutcomeCheck {
+  isChecking: boolean;
+  isInconclusive: boolean;
+  failure: Failure | null;
+  onCheck: () => void;
+  onOpenSite: () => void;
+}
+
+interface ToolDetailsViewProps {
+  call: ToolCall;
+  subjectTitle: string | null;
+  outcomeCheck: OutcomeCheck | null;
+}
+
+function OutcomeCheckFooter(check: OutcomeCheck): ReactNode {
+  return (
+    <>
+      {check.failure && <FailureCard failure={check.failure} />}
+      {check.isInconclusive && (
+        <ToolNotice
+          detail="It may still be running, or it may never have arrived. Quoin won’t send it again, so look at your site before you ask for it again."
+          icon={CircleQuestionMark}
+          title="The site has no record of it yet"
+        />
+      )}
+      <Button isBusy={check.isChecking} label="Check the site" onPress={check.onCheck} />
+      {check.isInconclusive && (
+        <Button label="Open WordPress" onPress={check.onOpenSite} variant="secondary" />
+      )}
+    </>
+  );
+}
+
+export function ToolDetailsView({ call, subjectTitle, outcomeCheck }: ToolDetailsViewProps): ReactNode {
+  const state = describeCallState(call, describeAction(call, { title: subjectTitle }));
+  const { color, icon } = PHASE_APPEARANCES[state.phase];
+  const hasResult = call.status === 'done' || call.status === 'failed';
+
+  const argumentRows = createJsonRows({ name: 'arguments', title: call.tool, value: call.args });
+  const resultRows = hasResult
+    ? createJsonRows({
+        name: 'result',
+        title: call.isPartial ? 'Partial result' : 'Result',
+        value: decodeJson(call.result),
+      })
+    : [];
+
+  return (
+    <ToolSheetLayout
+      badge={{
+        label: state.statusLabel,
+        color: color === 'textSecondary' ? 'textPrimary' : color,
+        icon,
+      }}
+      footer={outcomeCheck && <OutcomeCheckFooter {...outcomeCheck} />}
+      rows={[...argumentRows, ...resultRows]}
+      subtitle={state.note}
+      title={state.title}
+    />
+  );
+}
