@@ -2,7 +2,16 @@ import type { JsonValue } from '../json';
 import { decodeJson, isJsonObject } from './json-values';
 
 /** The keys of a block specification that hold text or further blocks. */
-const TEXT_KEYS = ['content', 'citation', 'caption', 'text', 'items', 'buttons', 'blocks', 'columns'];
+const TEXT_KEYS = [
+  'content',
+  'citation',
+  'caption',
+  'text',
+  'items',
+  'buttons',
+  'blocks',
+  'columns',
+];
 
 /** The text of a post's content, with one line for each paragraph. */
 export function extractMarkupText(markup: string): string {

@@ -18,13 +18,22 @@ function formatScalar(value: string | number | boolean | null): string {
   return escapeHiddenCharacters(JSON.stringify(value));
 }
 
-function formatLines(value: JsonValue, depth: number, prefix: JsonSpan[], suffix: string): JsonLine[] {
+function formatLines(
+  value: JsonValue,
+  depth: number,
+  prefix: JsonSpan[],
+  suffix: string,
+): JsonLine[] {
   const createLines = (...spans: JsonSpan[]): JsonLine[] =>
     chunkSpans(spans).map((chunk) => ({ depth, spans: chunk }));
 
   if (value === null || typeof value !== 'object') {
     const type = typeof value === 'string' ? 'string' : 'literal';
-    return createLines(...prefix, { type, text: formatScalar(value) }, { type: 'plain', text: suffix });
+    return createLines(
+      ...prefix,
+      { type, text: formatScalar(value) },
+      { type: 'plain', text: suffix },
+    );
   }
 
   const isArray = Array.isArray(value);
@@ -38,7 +47,12 @@ function formatLines(value: JsonValue, depth: number, prefix: JsonSpan[], suffix
       { type: 'key', text: formatScalar(key) },
       { type: 'plain', text: ': ' },
     ];
-    return formatLines(child, depth + 1, isArray ? [] : keySpans, index < entries.length - 1 ? ',' : '');
+    return formatLines(
+      child,
+      depth + 1,
+      isArray ? [] : keySpans,
+      index < entries.length - 1 ? ',' : '',
+    );
   });
   return [
     ...createLines(...prefix, { type: 'plain', text: opening }),

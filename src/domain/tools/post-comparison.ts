@@ -21,12 +21,14 @@ export interface PostComparison {
   note: string | null;
 }
 
-const POST_FIELDS = new Map<string, [label: string, key: 'title' | 'slug' | 'excerpt' | 'content']>([
-  ['post_title', ['Title', 'title']],
-  ['post_name', ['Slug', 'slug']],
-  ['post_excerpt', ['Excerpt', 'excerpt']],
-  ['post_content', ['Content', 'content']],
-]);
+const POST_FIELDS = new Map<string, [label: string, key: 'title' | 'slug' | 'excerpt' | 'content']>(
+  [
+    ['post_title', ['Title', 'title']],
+    ['post_name', ['Slug', 'slug']],
+    ['post_excerpt', ['Excerpt', 'excerpt']],
+    ['post_content', ['Content', 'content']],
+  ],
+);
 
 const NO_PREVIEW_NOTE =
   'Your site works out the result when it runs this, so only the arguments show all of it.';
@@ -46,7 +48,11 @@ function listNewValues(values: JsonObject, labelPrefix: string): FieldChange[] {
   }));
 }
 
-function compareFields(operation: PostOperation, args: JsonObject, post: Post | null): FieldChange[] {
+function compareFields(
+  operation: PostOperation,
+  args: JsonObject,
+  post: Post | null,
+): FieldChange[] {
   const status = operation.type === 'delete' ? 'Deleted permanently' : operation.status;
   const before = post && formatStatus(post.status);
   return [
@@ -67,7 +73,10 @@ function compareReplacement(args: JsonObject, post: Post): PostComparison {
   if (!isLiteral || typeof replace !== 'string' || before === null) {
     return { changes: [], note: NO_PREVIEW_NOTE };
   }
-  return { changes: [{ ...change, before, after: before.split(search).join(replace) }], note: null };
+  return {
+    changes: [{ ...change, before, after: before.split(search).join(replace) }],
+    note: null,
+  };
 }
 
 function compareBlockText(args: JsonObject, post: Post): PostComparison {

@@ -45,5 +45,8 @@ const TASKS: Task[] = [
 /** Suggests only tasks for which the site has a tool that can run. */
 export function suggestTasks(tools: SiteTool[]): TaskSuggestion[] {
   const availableTools = selectAvailableTools(tools);
-  return TASKS.filter((task) => availableTools.some(task.canUseTool)).slice(0, MAX_SUGGESTION_COUNT);
+  return TASKS.filter((task) => availableTools.some(task.canUseTool)).slice(
+    0,
+    MAX_SUGGESTION_COUNT,
+  );
 }

@@ -96,7 +96,7 @@ function formatPostName(title: string | null | undefined, postId: number | null)
 function describePostOperation(operation: PostOperation, post: PostContext): ToolAction {
   const { type, postId, status, fields } = operation;
   const name = formatPostName(type === 'create' ? readText(fields.post_title) : post.title, postId);
-  const newStatus = status === post.status ? null : status;
+  const newStatus = type !== 'create' && status === post.status ? null : status;
 
   if (type === 'delete') return createAction('delete', 'delete', `${name} permanently`);
   if (type === 'trash') return createAction('delete', 'move', `${name} to the trash`);

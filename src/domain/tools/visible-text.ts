@@ -1,12 +1,12 @@
+const PICTOGRAPH = String.raw`\p{Extended_Pictographic}[\uFE0F\p{Emoji_Modifier}]?`;
+
 /** Joiners and variation selectors inside an emoji change its glyph, so they are not hidden. */
-const EMOJI_SEQUENCE =
-  /\p{Extended_Pictographic}[\uFE0F\p{Emoji_Modifier}]?(?:\u200D\p{Extended_Pictographic}[\uFE0F\p{Emoji_Modifier}]?)*/u;
+const EMOJI = String.raw`[\d#*]\uFE0F\u20E3|${PICTOGRAPH}(?:\u200D${PICTOGRAPH})*`;
 
-/** Control, format, separator and blank characters, except for the tab and the line feed. */
-const HIDDEN_CHARACTER =
-  /(?![\t\n])[\p{Cc}\p{Cf}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]/u;
+/** Control, format, separator and blank characters. */
+const HIDDEN = String.raw`[\p{Cc}\p{Cf}\p{Zl}\p{Zp}\p{Default_Ignorable_Code_Point}\u2800]`;
 
-const EMOJI_OR_HIDDEN = new RegExp(`(${EMOJI_SEQUENCE.source})|${HIDDEN_CHARACTER.source}`, 'gu');
+const EMOJI_OR_HIDDEN = new RegExp(`(${EMOJI})|${HIDDEN}`, 'gu');
 
 const MAX_INLINE_LENGTH = 80;
 
@@ -16,8 +16,8 @@ function escapeCodeUnit(codeUnit: string): string {
 
 /** Replaces each invisible or direction-changing character with its JSON escape, `\uXXXX`. */
 export function escapeHiddenCharacters(text: string): string {
-  // The first pass skips printable ASCII, which spares most text the slower Unicode lookups.
-  return text.replace(/[^\t\n -~]+/g, (run) =>
+  // The first pass skips tabs, line feeds and printable ASCII, apart from the base of a keycap.
+  return text.replace(/[\d#*]?[^\t\n -~]+/g, (run) =>
     run.replace(
       EMOJI_OR_HIDDEN,
       (match, emoji: string | undefined) => emoji ?? match.split('').map(escapeCodeUnit).join(''),

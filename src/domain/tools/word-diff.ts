@@ -14,10 +14,11 @@ interface Hunk {
 const SENTENCE = /[^\n.!?。]+[\n.!?。]*|[\n.!?。]+/g;
 
 /** A Chinese or Japanese character, a word, whitespace, an angle bracket or other punctuation. */
-const WORD = /[\u3040-\u9FFF]|[\w\u00C0-\u1FFF\uAC00-\uD7AF]+|\s+|[<>]|[^\w\s<>\u00C0-\u1FFF\u3040-\u9FFF\uAC00-\uD7AF]+/g;
+const WORD =
+  /[\u3040-\u9FFF]|[\w\u00C0-\u1FFF\uAC00-\uD7AF]+|\s+|[<>]|[^\w\s<>\u00C0-\u1FFF\u3040-\u9FFF\uAC00-\uD7AF]+/g;
 
 /** Myers' algorithm takes time in proportion to the square of the edit length. */
-const MAX_EDIT_LENGTH = 1000;
+const MAX_EDIT_LENGTH = 700;
 
 const CONTEXT_LENGTH = 60;
 
@@ -44,20 +45,27 @@ function findHunks(before: string[], after: string[], maxEditLength: number): Hu
   return hunks;
 }
 
+/** A search and replace changes many sentences, but keeps their number and most of their starts. */
+function hasPairedSentences({ before, after }: Hunk): boolean {
+  if (before.length === 1 || before.length !== after.length) return false;
+  const pairs = before.filter((sentence, index) => after[index]?.startsWith(sentence.slice(0, 8)));
+  return pairs.length > before.length / 2;
+}
+
 /** `totalLength` shares the time limit between the hunks of one text, by their lengths. */
 function refineHunk(hunk: Hunk, totalLength: number): Hunk[] {
   const [before, after] = [hunk.before.join(''), hunk.after.join('')];
   if (before === after) return [{ ...hunk, isChanged: false }];
+  if (hasPairedSentences(hunk)) {
+    return hunk.before.flatMap((sentence, index) =>
+      refineHunk({ ...hunk, before: [sentence], after: [hunk.after[index] ?? ''] }, totalLength),
+    );
+  }
 
   const maxEditLength = MAX_EDIT_LENGTH * Math.sqrt((before.length + after.length) / totalLength);
-  const wordHunks = findHunks(before.match(WORD) ?? [], after.match(WORD) ?? [], maxEditLength);
-  if (wordHunks) return wordHunks;
-
-  // A search and replace changes many sentences and keeps their number, so they pair up.
-  if (hunk.before.length === 1 || hunk.before.length !== hunk.after.length) return [hunk];
-  return hunk.before.flatMap((sentence, index) =>
-    refineHunk({ ...hunk, before: [sentence], after: [hunk.after[index] ?? ''] }, totalLength),
-  );
+  // Each sentence of the hunk needs at least one edit, so the comparison would run out anyway.
+  if (Math.max(hunk.before.length, hunk.after.length) > maxEditLength) return [hunk];
+  return findHunks(before.match(WORD) ?? [], after.match(WORD) ?? [], maxEditLength) ?? [hunk];
 }
 
 /**
@@ -76,7 +84,9 @@ export function diffWords(before: string, after: string): DiffSpan[] {
     if (previousSpan?.type === type) previousSpan.text += tokens.join('');
     else if (tokens.length > 0) spans.push({ type, text: tokens.join('') });
   };
-  for (const hunk of sentenceHunks.flatMap((item) => refineHunk(item, before.length + after.length))) {
+  for (const hunk of sentenceHunks.flatMap((item) =>
+    refineHunk(item, before.length + after.length),
+  )) {
     appendSpan(hunk.isChanged ? 'removed' : 'unchanged', hunk.before);
     if (hunk.isChanged) appendSpan('added', hunk.after);
   }

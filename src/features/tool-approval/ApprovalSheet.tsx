@@ -26,7 +26,11 @@ function ApprovalSheet({ call, scope }: { call: ToolCall; scope: Scope }): React
 }
 
 /** Resolves once the sheet has left the screen. The caller aborts when the call stops waiting. */
-export function showApprovalSheet(call: ToolCall, scope: Scope, signal: AbortSignal): Promise<void> {
+export function showApprovalSheet(
+  call: ToolCall,
+  scope: Scope,
+  signal: AbortSignal,
+): Promise<void> {
   Keyboard.dismiss();
   playHaptic('warning');
   return showSheet(() => <ApprovalSheet call={call} scope={scope} />, signal);

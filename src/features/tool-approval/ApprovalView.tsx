@@ -3,7 +3,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import type { BadgeProps } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { FailureCard } from '@/components/ui/failure-card';
 import type { ToolCall } from '@/domain/tool-call';
@@ -12,7 +11,7 @@ import { assessRisk, RISK_LABELS, type ToolRisk } from '@/domain/tools/tool-risk
 import { createJsonRows } from '@/features/tool-calls/JsonRows';
 import { TOOL_ICONS } from '@/features/tool-calls/tool-icons';
 import { ToolNotice } from '@/features/tool-calls/ToolNotice';
-import { ToolSheetLayout } from '@/features/tool-calls/ToolSheetLayout';
+import { type SheetBadge, ToolSheetLayout } from '@/features/tool-calls/ToolSheetLayout';
 import { spacing } from '@/theme/tokens';
 
 import { listApprovalNotices } from './approval-notices';
@@ -26,7 +25,7 @@ export interface ApprovalViewProps extends ApprovalDecision {
   isDestructive: boolean;
 }
 
-const RISK_APPEARANCES: Record<ToolRisk, Omit<BadgeProps, 'label'>> = {
+const RISK_APPEARANCES: Record<ToolRisk, Omit<SheetBadge, 'label'>> = {
   draft: { color: 'success', icon: TOOL_ICONS.draft },
   site: { color: 'warning', icon: Globe },
   public: { color: 'warning', icon: TriangleAlert },
@@ -45,7 +44,10 @@ export function ApprovalView(props: ApprovalViewProps): ReactNode {
 
   const announcement =
     snapshot &&
-    [`Approval needed. ${title} ${RISK_LABELS[risk]}`, ...notices.map((notice) => notice.title)].join('. ');
+    [
+      `Approval needed. ${title} ${RISK_LABELS[risk]}`,
+      ...notices.map((notice) => notice.title),
+    ].join('. ');
   useEffect(() => {
     if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);

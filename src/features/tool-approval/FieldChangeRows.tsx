@@ -90,7 +90,12 @@ export function DiffChunk({ label, spans, isLastChunk }: DiffChunkProps): ReactN
 }
 
 const useStyles = createStylesHook((colors) => ({
-  valueRow: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md },
+  valueRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   label: { maxWidth: '40%', paddingTop: 1 },
   values: { flex: 1, gap: spacing.xxs },
   struck: { textDecorationLine: 'line-through' },

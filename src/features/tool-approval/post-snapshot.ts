@@ -24,7 +24,8 @@ export async function fetchPostSnapshot(
   postId: number | null,
 ): Promise<PostSnapshot> {
   try {
-    const post = postId === null ? null : await callSite(scope, (client) => client.fetchPost(postId));
+    const post =
+      postId === null ? null : await callSite(scope, (client) => client.fetchPost(postId));
     return { post, failure: post ? null : MISSING_POST_FAILURE };
   } catch (error) {
     return { post: null, failure: toFailure(error) };

@@ -73,7 +73,13 @@ export function useComparisonRows(call: ToolCall, snapshot: PostSnapshot | null)
     const visibleContents = isCollapsed
       ? [
           contents[0],
-          <Button isCompact key="expand" label="Show all" onPress={() => setIsExpanded(true)} variant="plain" />,
+          <Button
+            isCompact
+            key="expand"
+            label="Show all"
+            onPress={() => setIsExpanded(true)}
+            variant="plain"
+          />,
         ]
       : contents;
     return visibleContents.map((content, index) => ({
@@ -84,7 +90,12 @@ export function useComparisonRows(call: ToolCall, snapshot: PostSnapshot | null)
   });
 
   const rows = items.map(({ key, hasSeparator, content }, index) => (
-    <FrameRow hasSeparator={hasSeparator} isFirst={index === 0} isLast={index === items.length - 1} key={key}>
+    <FrameRow
+      hasSeparator={hasSeparator}
+      isFirst={index === 0}
+      isLast={index === items.length - 1}
+      key={key}
+    >
       {content}
     </FrameRow>
   ));

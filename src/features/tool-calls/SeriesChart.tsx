@@ -62,7 +62,9 @@ export function SeriesChart({ series }: { series: DatedSeries }): ReactNode {
           </Text>
           {total !== null && <Text variant="heading">{formatAmount(total)}</Text>}
         </View>
-        <View style={[styles.plot, { gap: labelsEveryBar ? spacing.xs : spacing.xxs }]}>{bars}</View>
+        <View style={[styles.plot, { gap: labelsEveryBar ? spacing.xs : spacing.xxs }]}>
+          {bars}
+        </View>
         {!labelsEveryBar && (
           <Text color="textSecondary" variant="caption">
             {`Highest: ${formatAmount(peak.value)}, ${formatPointDate(series, peak)}`}

@@ -40,7 +40,11 @@ function useOutcomeCheck({ id, status, jobId }: ToolCall, scope: Scope): Outcome
   };
 }
 
-export function ToolDetailsSheet({ initialCall, subjectTitle, scope }: ToolDetailsSheetProps): ReactNode {
+export function ToolDetailsSheet({
+  initialCall,
+  subjectTitle,
+  scope,
+}: ToolDetailsSheetProps): ReactNode {
   const { database } = useRuntime();
   const storedCall = useQuery({
     queryKey: createQueryKey(['messages'], 'toolCall', initialCall.id),

@@ -48,7 +48,11 @@ function OutcomeCheckFooter(check: OutcomeCheck): ReactNode {
   );
 }
 
-export function ToolDetailsView({ call, subjectTitle, outcomeCheck }: ToolDetailsViewProps): ReactNode {
+export function ToolDetailsView({
+  call,
+  subjectTitle,
+  outcomeCheck,
+}: ToolDetailsViewProps): ReactNode {
   const state = describeCallState(call, describeAction(call, { title: subjectTitle }));
   const { color, icon } = PHASE_APPEARANCES[state.phase];
   const hasResult = call.status === 'done' || call.status === 'failed';

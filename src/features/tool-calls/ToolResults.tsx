@@ -19,7 +19,10 @@ interface ToolResultsProps {
 }
 
 /** What a reply's calls produced: charts, post cards and a way to undo each change. */
-export const ToolResults = memo(function ToolResults({ calls, scope }: ToolResultsProps): ReactNode {
+export const ToolResults = memo(function ToolResults({
+  calls,
+  scope,
+}: ToolResultsProps): ReactNode {
   const site = useSite(scope);
   const doneCalls = calls.filter((call) => call.status === 'done');
   const posts = selectResultPosts(calls);
@@ -31,7 +34,15 @@ export const ToolResults = memo(function ToolResults({ calls, scope }: ToolResul
   const undoButtons = doneCalls.flatMap((call) =>
     call.undoRef === null || call.isUndone
       ? []
-      : [<UndoChange call={call} isOnlyChange={isOnlyChange} key={call.id} scope={scope} undoRef={call.undoRef} />],
+      : [
+          <UndoChange
+            call={call}
+            isOnlyChange={isOnlyChange}
+            key={call.id}
+            scope={scope}
+            undoRef={call.undoRef}
+          />,
+        ],
   );
 
   if (!site || charts.length + posts.length + undoButtons.length === 0) return null;

@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Badge, type BadgeProps } from '@/components/ui/badge';
+import { Badge } from '@/components/ui/badge';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/theme/tokens';
 
+export type SheetBadge = ComponentProps<typeof Badge>;
+
 interface ToolSheetLayoutProps {
-  badge: BadgeProps;
+  badge: SheetBadge;
   title: string;
   subtitle: string | null;
   /** Each has a `key`. Only those near the viewport are mounted, so their number is not limited. */

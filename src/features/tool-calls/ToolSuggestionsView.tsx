@@ -14,7 +14,10 @@ interface ToolSuggestionsViewProps {
   onSelect: (prompt: string) => void;
 }
 
-export function ToolSuggestionsView({ suggestions, onSelect }: ToolSuggestionsViewProps): ReactNode {
+export function ToolSuggestionsView({
+  suggestions,
+  onSelect,
+}: ToolSuggestionsViewProps): ReactNode {
   if (suggestions.length === 0) return null;
   return (
     <View>

@@ -18,19 +18,34 @@ interface UndoChangeViewProps {
   onPress: () => void;
 }
 
-export function UndoChangeView({ label, isUndoing, failure, onPress }: UndoChangeViewProps): ReactNode {
+export function UndoChangeView({
+  label,
+  isUndoing,
+  failure,
+  onPress,
+}: UndoChangeViewProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <Touchable aria-busy={isUndoing} isDisabled={isUndoing} onPress={onPress} style={styles.target}>
+      <Touchable
+        aria-busy={isUndoing}
+        isDisabled={isUndoing}
+        onPress={onPress}
+        style={styles.target}
+      >
         <View style={styles.pill}>
           {isUndoing ? (
             <ActivityIndicator aria-hidden color={colors.textSecondary} size="small" />
           ) : (
             <Icon color="textSecondary" icon={Undo2} size={15} />
           )}
-          <Text color="textSecondary" numberOfLines={2} style={styles.label} variant="captionStrong">
+          <Text
+            color="textSecondary"
+            numberOfLines={2}
+            style={styles.label}
+            variant="captionStrong"
+          >
             {label}
           </Text>
         </View>
