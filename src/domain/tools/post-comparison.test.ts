@@ -70,7 +70,7 @@ test.each([
   ['append', 'Rye and rye.\nSoups\nLeek\nPea'],
   ['prepend', 'Soups\nLeek\nPea\nRye and rye.'],
 ])('compares the text of blocks written in %s mode', (mode, expected) => {
-  const blocks = [
+  const blocks: JsonObject[] = [
     { type: 'heading', content: '<em>Soups</em>' },
     { type: 'list', items: ['Leek', 'Pea'] },
   ];

@@ -12,7 +12,6 @@ import { createJsonRows } from '@/features/tool-calls/JsonRows';
 import { TOOL_ICONS } from '@/features/tool-calls/tool-icons';
 import { ToolNotice } from '@/features/tool-calls/ToolNotice';
 import { type SheetBadge, ToolSheetLayout } from '@/features/tool-calls/ToolSheetLayout';
-import { spacing } from '@/theme/tokens';
 
 import { listApprovalNotices } from './approval-notices';
 import type { ApprovalDecision } from './use-approval-decision';
