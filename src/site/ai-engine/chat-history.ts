@@ -18,8 +18,8 @@ const STATUS_DESCRIPTIONS: Record<ToolCallStatus, string> = {
   rejected: 'did not run: user rejected',
   awaiting: 'did not run',
   running: 'was interrupted',
-  approved: 'may have run; check before repeating it',
-  unknown: 'may have run; check before repeating it',
+  approved: 'has an unknown outcome; check the site before repeating it',
+  unknown: 'has an unknown outcome; check the site before repeating it',
 };
 
 /** The plugin forwards only these two fields, so tool calls have to be written as text. */
