@@ -1,21 +1,31 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { Text } from '../ui/text';
+import { BlockList } from './block-list';
+import { ImageOptionsContext } from './image-block';
+import { createMarkdownParser } from './parser/markdown-parser';
 import type { ImagePolicy } from './url-policy';
 
 export type { ImagePolicy };
 
 interface MarkdownProps {
   text: string;
+  /** While true, unfinished markup at the end of `text` is completed or held back. */
   isStreaming: boolean;
   imagePolicy: ImagePolicy;
   onImagePress: (uri: string) => void;
 }
 
-export function Markdown({ text }: MarkdownProps): ReactNode {
+/** Takes the width of its parent, which must not size itself to its content. */
+export function Markdown({
+  text,
+  isStreaming,
+  imagePolicy,
+  onImagePress,
+}: MarkdownProps): ReactNode {
+  const [parseMarkdown] = useState(createMarkdownParser);
   return (
-    <Text selectable variant="message">
-      {text}
-    </Text>
+    <ImageOptionsContext value={{ imagePolicy, onImagePress }}>
+      <BlockList blocks={parseMarkdown(text, isStreaming)} />
+    </ImageOptionsContext>
   );
 }
