@@ -2,7 +2,7 @@
 // what it is most likely to become, so that no marker shows for a frame and then disappears.
 
 /** Only block markers so far: `-` could start an item, a rule or a heading's underline. */
-const MARKER_ONLY_LINE = /^[\s\d>#*+_=~`|:.)-]*(\[[ xX]?\]?)?$/;
+const MARKER_ONLY_LINE = /^[\s\d>#*+_=~`|:.)-]*(\[[ xX]?(\][\s*_~`[]*)?)?$/;
 const FENCE_LINE = /^[\s>]*(```|~~~)/;
 
 /** Text in which markers are literal: an escape, a code span (closed or not) and a URL. */
