@@ -46,8 +46,7 @@ function ScanStatus({ isConnecting, failure, onScanAgain, onEnterCode }: ScanVie
         <View style={styles.instructions}>
           <Text variant="label">Scan your site’s code</Text>
           <Text color="textSecondary">
-            Sign in to WordPress as an administrator, open AI Engine’s Workspace and choose to
-            connect a mobile app.
+            In WordPress, open AI Engine’s Workspace settings and choose “Show QR code”.
           </Text>
         </View>
       )}

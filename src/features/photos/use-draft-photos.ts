@@ -16,12 +16,6 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { attachPhotos, PHOTO_LIMIT_FAILURE } from './attach-photos';
 
-const NO_VISION_FAILURE: Failure = {
-  kind: 'invalidInput',
-  title: 'This model can’t read photos',
-  detail: 'Pick a model with the eye symbol, then add your photos.',
-};
-
 const NO_PHOTOS: Attachment[] = [];
 
 interface DraftPhotos {
@@ -37,8 +31,7 @@ async function offerSettings({ title, detail }: Failure): Promise<void> {
   }
 }
 
-export function useDraftPhotos(options: { draftKey: string; canReadPhotos: boolean }): DraftPhotos {
-  const { draftKey, canReadPhotos } = options;
+export function useDraftPhotos(draftKey: string): DraftPhotos {
   const runtime = useRuntime();
   const { database, services } = runtime;
   const { data: photos = NO_PHOTOS } = useQuery({
@@ -52,8 +45,8 @@ export function useDraftPhotos(options: { draftKey: string; canReadPhotos: boole
   const remainingCount = MAX_ATTACHMENT_COUNT - photos.length;
 
   function pickPhotos(source: PhotoSource): Promise<void> {
-    return services.photoPicker
-      .pickPhotos(source, remainingCount)
+    return services.localModels.runner
+      .keepLoadedDuring(() => services.photoPicker.pickPhotos(source, remainingCount))
       .then(importing.mutate, (error) =>
         isFailureKind(error, 'permissionDenied')
           ? offerSettings(error.failure)
@@ -62,7 +55,6 @@ export function useDraftPhotos(options: { draftKey: string; canReadPhotos: boole
   }
 
   function addPhotos(): void {
-    if (!canReadPhotos) return showFailure(new FailureError(NO_VISION_FAILURE));
     if (remainingCount <= 0) return showFailure(new FailureError(PHOTO_LIMIT_FAILURE));
     showMenu({
       title: 'Add photos',

@@ -38,10 +38,7 @@ export function DraftComposer({ ref, ...props }: DraftComposerProps): ReactNode 
   const { generation } = useRuntime();
   const inputRef = useRef<TextInput>(null);
   const draft = useDraft(draftKey);
-  const { photos, isImporting, addPhotos, removePhoto } = useDraftPhotos({
-    draftKey,
-    canReadPhotos: true,
-  });
+  const { photos, isImporting, addPhotos, removePhoto } = useDraftPhotos(draftKey);
   const [isImageModeRequested, setIsImageModeRequested] = useState(false);
   const isImageMode = isImageModeRequested && !!model?.capabilities.includes('imageGeneration');
 
