@@ -21,7 +21,7 @@ export function createJournalRoutes(state: PluginState): Router {
       .map(({ key, tool, args, username }) => ({
         key,
         tool,
-        args: truncateArguments(encodeAsPhp(args)),
+        args: truncateArguments(encodeAsPhp(args).replaceAll('\u2028', '\\u2028')),
         user: username,
       }));
     return { success: true, pending };

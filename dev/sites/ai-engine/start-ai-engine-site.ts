@@ -43,8 +43,8 @@ export async function startAiEngineSite({
     response.type('xml').send(`<rss>${settings.hidesVersion ? '' : generator}</rss>`);
   });
 
-  const createCode = (pair: string): string =>
-    JSON.stringify({ v: 1, url: site.url + settings.directory, pair });
+  const createCode = (pair: string): string => JSON.stringify({ v: 1, url: site.url, pair });
+  const code = createCode(accounts.administrator.pairingToken);
   const failingCodes = {
     nonAdministrator: createCode(accounts.editor.pairingToken),
     oldWordPress: createCode(accounts.oldWordPress.pairingToken),
@@ -58,14 +58,9 @@ export async function startAiEngineSite({
     confirmations,
     host,
     failingCodes,
-    get code() {
-      return createCode(accounts.administrator.pairingToken);
-    },
+    code,
     testCodes: [
-      {
-        label: 'Harbor Bakery (AI Engine)',
-        payload: createCode(accounts.administrator.pairingToken),
-      },
+      { label: 'Harbor Bakery (AI Engine)', payload: code },
       { label: 'Not an administrator (AI Engine)', payload: failingCodes.nonAdministrator },
       { label: 'WordPress 5.9 (AI Engine)', payload: failingCodes.oldWordPress },
       { label: 'Expired code (AI Engine)', payload: createCode('0'.repeat(48)) },

@@ -20,3 +20,8 @@ export function decodeJsonText(text: string): JsonValue {
     return text;
   }
 }
+
+/** `JSON_UNESCAPED_UNICODE` still escapes the two Unicode line terminators. */
+export function encodeLikePhp(value: JsonValue): string {
+  return JSON.stringify(value).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');
+}

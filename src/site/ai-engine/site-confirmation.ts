@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { callRoute } from './call-route';
 import type { ToolInvocation, ToolOutput } from './mcp';
-import { decodeJsonText, toolArgumentsSchema } from './php-json';
+import { decodeJsonText, encodeLikePhp, toolArgumentsSchema } from './php-json';
 import type { RestApi } from './rest-api';
 
 const APPROVALS_ROUTE = 'mwai/v1/mcp/approvals';
@@ -41,7 +41,7 @@ export async function confirmPendingCall(
 /** The site cuts `encodedArguments` to 600 characters. */
 function hasSameArguments(encodedArguments: string, { args }: ToolInvocation): boolean {
   if (encodedArguments.endsWith(TRUNCATION_SUFFIX)) {
-    return JSON.stringify(args).startsWith(encodedArguments.slice(0, -TRUNCATION_SUFFIX.length));
+    return encodeLikePhp(args).startsWith(encodedArguments.slice(0, -TRUNCATION_SUFFIX.length));
   }
   return dequal(toolArgumentsSchema.safeParse(decodeJsonText(encodedArguments)).data, args);
 }

@@ -1,0 +1,144 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AiEngineConnectionCode } from '@/domain/connection-code';
+import type { Failure, FailureError } from '@/domain/failure';
+import type { ReplyEvent } from '@/domain/reply';
+import type { ToolOutcome, ToolRequest } from '@/domain/tool-call';
+import { connectAiEngineSite, createAiEngineSiteClient } from '@/site/ai-engine/ai-engine-protocol';
+import type {
+  SiteClient,
+  SitePromptMessage,
+  SiteReplyRequest,
+  SiteTransport,
+  ToolDecision,
+} from '@/site/site-client';
+
+import { createFetchFileTransfer } from '../../fakes/fetch-file-transfer';
+import { type FakeAiEngineSite, startAiEngineSite } from './start-ai-engine-site';
+
+export const DRAFT_ID = 214;
+
+export interface ReplyOptions extends Partial<SiteReplyRequest> {
+  signal?: AbortSignal;
+  /** Approves every call by default. */
+  decide?: (request: ToolRequest) => ToolDecision | Promise<ToolDecision>;
+}
+
+export interface CollectedReply {
+  text: string;
+  events: ReplyEvent[];
+  approvalRequests: ToolRequest[];
+  outcomes: ToolOutcome[];
+  failure: Failure | null;
+}
+
+export function createTransport(fetchImplementation: typeof fetch = fetch): SiteTransport {
+  return {
+    fetch: fetchImplementation,
+    createId: randomUUID,
+    fileTransfer: createFetchFileTransfer({
+      fetch: fetchImplementation,
+      readBlob: async (uri) => new Blob([`The bytes of ${uri}`]),
+      writeBlob: async () => 'file:///download',
+    }),
+  };
+}
+
+/** Gives each test of the file a new site. */
+export function startSiteForEachTest(): { site: FakeAiEngineSite } {
+  const fixture = {} as { site: FakeAiEngineSite };
+  beforeEach(async () => {
+    fixture.site = await startAiEngineSite();
+    fixture.site.model.wordDelayMs = 0;
+  });
+  afterEach(() => fixture.site.close());
+  return fixture;
+}
+
+export function parseCode(payload: string): AiEngineConnectionCode {
+  const { url, pair } = JSON.parse(payload) as { url: string; pair: string };
+  return { protocol: 'aiEngine', url, pairingToken: pair };
+}
+
+/** Pairs over Node's fetch, then empties the request log. The client uses `transport`. */
+export async function connectClient(
+  site: FakeAiEngineSite,
+  transport = createTransport(),
+): Promise<SiteClient> {
+  const code = { ...parseCode(site.code), url: site.url + site.settings.directory };
+  const { credentials } = await connectAiEngineSite(code, createTransport());
+  site.requestLog.length = 0;
+  return createAiEngineSiteClient(credentials, transport);
+}
+
+export function createMessage(
+  role: SitePromptMessage['role'],
+  text: string,
+  fields: Partial<SitePromptMessage> = {},
+): SitePromptMessage {
+  return { role, text, uploads: [], toolCalls: [], ...fields };
+}
+
+export function approveCall(): ToolDecision {
+  return { isApproved: true, jobId: randomUUID() };
+}
+
+export function rejectCall(): ToolDecision {
+  return { isApproved: false };
+}
+
+export async function collectReply(
+  client: SiteClient,
+  { signal = new AbortController().signal, decide = approveCall, ...fields }: ReplyOptions = {},
+): Promise<CollectedReply> {
+  const request: SiteReplyRequest = {
+    conversationId: 'conversation',
+    remoteId: null,
+    modelId: 'openai/gpt-5',
+    messages: [createMessage('user', 'Hello')],
+    toolsEnabled: true,
+    extensionIds: [],
+    isImageRequest: false,
+    ...fields,
+  };
+  const reply: CollectedReply = {
+    text: '',
+    events: [],
+    approvalRequests: [],
+    outcomes: [],
+    failure: null,
+  };
+  await client
+    .streamReply(request, {
+      signal,
+      onEvent(event) {
+        reply.events.push(event);
+        if (event.type === 'textDelta') reply.text += event.text;
+        if (event.type === 'textReplaced') reply.text = event.text;
+        if (event.type === 'toolResult') reply.outcomes.push(event.outcome);
+      },
+      async requestApproval(toolRequest) {
+        reply.approvalRequests.push(toolRequest);
+        return decide(toolRequest);
+      },
+    })
+    .catch((error: FailureError) => {
+      if (!error.failure) throw error;
+      reply.failure = error.failure;
+    });
+  return reply;
+}
+
+/** Returns the bodies of the logged requests whose path contains `route`. */
+export function listBodies(site: FakeAiEngineSite, route: string): Record<string, unknown>[] {
+  return site.requestLog
+    .filter(({ path }) => path.includes(route))
+    .map(({ body }) => body as Record<string, unknown>);
+}
+
+/** Returns the `params` of every `tools/call` request. */
+export function listToolCalls(site: FakeAiEngineSite): unknown[] {
+  return listBodies(site, 'mcp/v1/http')
+    .filter(({ method }) => method === 'tools/call')
+    .map(({ params }) => params);
+}
