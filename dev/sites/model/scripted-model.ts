@@ -137,5 +137,5 @@ export function createScriptedModel(content: SiteContent): ScriptedModel {
 
 function parseOutcomeMessage(message: string): ToolCallResult {
   if (/user rejected/i.test(message)) return 'rejected';
-  return /\b(failed|unknown)\b/i.test(message) ? 'failed' : 'done';
+  return /\b(failed|may have run)\b/i.test(message) ? 'failed' : 'done';
 }
