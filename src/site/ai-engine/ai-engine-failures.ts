@@ -5,20 +5,20 @@ const MAX_SITE_MESSAGE_LENGTH = 300;
 export const WORKSPACE_OFF_FAILURE: Failure = {
   kind: 'siteSetup',
   title: 'Workspace is turned off',
-  detail: 'In WordPress, open AI Engine → Settings → Modules and turn on Workspace.',
+  detail: 'In WordPress, open Meow Apps → AI Engine → Modules and turn on Workspace.',
 };
 
 export const CHATBOTS_OFF_FAILURE: Failure = {
   kind: 'siteSetup',
   title: 'Chatbots are turned off',
   detail:
-    'Chats go through AI Engine’s Chatbot module. In WordPress, open AI Engine → Settings → Modules and turn it on.',
+    'Chats go through AI Engine’s Chatbot module. In WordPress, open Meow Apps → AI Engine → Modules and turn it on.',
 };
 
 export const MCP_OFF_FAILURE: Failure = {
   kind: 'siteSetup',
   title: 'Site tools are turned off',
-  detail: 'In WordPress, open AI Engine → Settings → Modules and turn on MCP.',
+  detail: 'In WordPress, open Meow Apps → AI Engine → Modules and turn on MCP.',
 };
 
 export const PAIRING_CODE_EXPIRED_FAILURE: Failure = {
