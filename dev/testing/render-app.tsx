@@ -1,4 +1,4 @@
-import { render, waitFor } from '@testing-library/react-native';
+import { configure, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
@@ -12,13 +12,27 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { createTestServices } from './test-services';
 
+configure({ asyncUtilTimeout: 20_000 });
+
+// Real sockets, files and timers update the tree at times that no `act` scope can enclose.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
+/** The cache's five-minute timers would keep Jest from exiting. */
+function disableGarbageCollection({ queryClient }: Runtime): void {
+  const { queries, mutations } = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+}
+
 function RuntimeProbe({ onRuntime }: { onRuntime: (runtime: Runtime) => void }): null {
   onRuntime(useRuntime());
   return null;
 }
 
 async function renderInProviders(children: ReactNode, services: AppServices): Promise<Runtime> {
-  const onRuntime = jest.fn<void, [Runtime]>();
+  const onRuntime = jest.fn(disableGarbageCollection);
   render(
     <AppProviders services={services}>
       <RuntimeProbe onRuntime={onRuntime} />
