@@ -19,6 +19,7 @@ import { readPreviewSettings } from './preview-settings';
 export async function createBrowserServices(): Promise<AppServices> {
   const files = await openBrowserFileStorage();
   const boundFetch = fetch.bind(globalThis);
+  const hasModelAddress = new URLSearchParams(location.search).get('modelAddress') !== 'none';
   return {
     openSqlDriver: openBrowserSqlDriver,
     secureStore: browserSecureStore,
@@ -36,6 +37,9 @@ export async function createBrowserServices(): Promise<AppServices> {
     photoPicker: expoPhotoPicker,
     imageEncoder: expoImageEncoder,
     shareSheet: browserShareSheet,
-    localModels: createFakeModelServices(files),
+    localModels: createFakeModelServices(
+      files,
+      hasModelAddress ? {} : { builtInDownloadAddress: null },
+    ),
   };
 }

@@ -12,3 +12,8 @@ jest.mock(
 jest.mock('@expo/ui/community/bottom-sheet', () =>
   jest.requireActual<object>('./bottom-sheet-mock'),
 );
+
+// Jest resolves the precompiled build, whose gesture callbacks Babel cannot turn into worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual<object>('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -2,6 +2,13 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import type { FileStorage } from './file-storage';
 
+/** iOS keeps the partial files of running and paused model downloads here. */
+const DOWNLOAD_DIRECTORY_NAME = 'com.apple.nsurlsessiond';
+
+function listCacheEntries(): (File | Directory)[] {
+  return Paths.cache.list().filter((entry) => entry.name !== DOWNLOAD_DIRECTORY_NAME);
+}
+
 function findEntry(path: string): File | Directory | null {
   const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
   if (!exists) return null;
@@ -38,9 +45,10 @@ export const expoFileStorage: FileStorage = {
     return file.uri;
   },
 
-  getCacheSize: async () => Paths.cache.size ?? 0,
+  getCacheSize: async () =>
+    listCacheEntries().reduce((total, entry) => total + (entry.size ?? 0), 0),
 
-  clearCache: async () => Paths.cache.list().forEach((entry) => entry.delete()),
+  clearCache: async () => listCacheEntries().forEach((entry) => entry.delete()),
 
   getFreeByteCount: async () => Paths.availableDiskSpace,
 };

@@ -6,6 +6,8 @@ const LIGHT_PALETTE = {
   backgroundPrimary: '#ffffff',
   backgroundGrouped: '#f5f5f5',
   backgroundElevated: '#ffffff',
+  /** The header of a table or code block. */
+  backgroundSubtle: '#f5f5f5',
   backgroundControl: '#efefef',
   backgroundDanger: '#fbf1f1',
   textPrimary: '#262626',
@@ -27,6 +29,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
   backgroundPrimary: '#141414',
   backgroundGrouped: '#0c0c0c',
   backgroundElevated: '#1c1c1c',
+  backgroundSubtle: '#1c1c1c',
   backgroundControl: '#262626',
   backgroundDanger: '#261b1b',
   textPrimary: '#f5f5f5',

@@ -36,6 +36,7 @@ export const typography = {
   display: { fontFamily: fonts.semibold, fontSize: 34, lineHeight: 39, letterSpacing: -0.9 },
   title: { fontFamily: fonts.semibold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  subheading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   header: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   message: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 25 },
   /** Buttons and list titles. */

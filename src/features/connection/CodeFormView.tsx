@@ -83,7 +83,7 @@ export function CodeFormView(props: CodeFormViewProps): ReactNode {
             autoComplete="off"
             autoCorrect={false}
             error={errors.code}
-            hint="The text of your site’s QR code, or only its token."
+            hint="Paste the text that any QR reader gives for your site’s code, or only its token."
             label="Connection code"
             onChangeText={props.onChangeCode}
             onSubmitEditing={props.onSubmit}

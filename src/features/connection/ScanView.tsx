@@ -46,7 +46,8 @@ function ScanStatus({ isConnecting, failure, onScanAgain, onEnterCode }: ScanVie
         <View style={styles.instructions}>
           <Text variant="label">Scan your site’s code</Text>
           <Text color="textSecondary">
-            In WordPress, open AI Engine’s Workspace settings and choose “Show QR code”.
+            In WordPress, go to Meow Apps → AI Engine → Settings → Workspace and choose “Show QR
+            code”.
           </Text>
         </View>
       )}
