@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import type { Response } from 'express';
 import { z } from 'zod';
 
@@ -6,7 +8,7 @@ import type { ModelPrompt, ToolCallResult } from '../model/reply-step';
 import type { PluginState } from './plugin-state';
 import { encodeAsPhp, isRunUnasked, listPluginTools, runPluginTool } from './plugin-tools';
 
-const MAX_PREVIEW_LENGTH = 100;
+const MAX_PREVIEW_BYTE_COUNT = 100;
 
 const nameListSchema = z.array(z.string()).default([]);
 
@@ -131,8 +133,13 @@ function handleToolCall(
 }
 
 function sendToolResult(response: Response, { tool }: FakeToolCall, text: string): void {
-  const result =
-    text.length > MAX_PREVIEW_LENGTH ? `${text.slice(0, MAX_PREVIEW_LENGTH)}...` : text;
-  sendLiveFrame(response, 'tool_result', `Got result from ${tool}.`, { tool_name: tool, result });
+  const preview = Buffer.from(text).subarray(0, MAX_PREVIEW_BYTE_COUNT);
+  const result = preview.length < Buffer.byteLength(text) ? `${preview}...` : text;
+  if (isUtf8(preview)) {
+    sendLiveFrame(response, 'tool_result', `Got result from ${tool}.`, { tool_name: tool, result });
+  } else {
+    // PHP's `json_encode` returns false for invalid UTF-8.
+    response.write('data: \n\n');
+  }
   sendLiveFrame(response, 'status', 'Request sent...');
 }

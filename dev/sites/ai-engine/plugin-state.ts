@@ -25,13 +25,13 @@ export interface PluginSettings {
   uploadLifetimeSeconds: number;
 }
 
-export interface Device {
+interface Device {
   uuid: string;
   name: string;
   username: string;
 }
 
-export interface Confirmation extends FakeToolCall {
+interface Confirmation extends FakeToolCall {
   key: string;
   username: string;
   isApproved: boolean;

@@ -40,6 +40,9 @@ export type LiveFrame = z.infer<typeof liveFrameSchema>;
 export type ChatResult = z.infer<typeof chatResultSchema>;
 type Frame = z.infer<typeof frameSchema>;
 
+/** PHP fails to encode a tool result that it has cut inside a character, and sends no data. */
+const EMPTY_FRAME: LiveFrame = { type: 'live', subtype: 'tool_result', data: '' };
+
 /** Sends one chat request and resolves with the content of its `end` frame. */
 export async function submitChat(
   api: RestApi,
@@ -77,10 +80,10 @@ export async function submitChat(
   return parseRouteResponse(api, CHAT_ROUTE, { status, body: unframedBody }, chatResultSchema);
 }
 
-/** Skips unreadable frames: PHP sends an empty one when it cuts a result inside a character. */
+/** Skips unreadable frames; the `end` frame restores any text that they held. */
 function createFrameParser(onFrame: (frame: Frame) => void): (text: string) => void {
   function emitFrame(data: string): void {
-    const frame = frameSchema.safeParse(decodeJsonText(data)).data;
+    const frame = data === '' ? EMPTY_FRAME : frameSchema.safeParse(decodeJsonText(data)).data;
     if (frame) onFrame(frame);
   }
 

@@ -60,7 +60,9 @@ export function createReadCallReporter(
     if (preview.startsWith(ERROR_PREFIX)) {
       return createFailedOutcome(preview.slice(ERROR_PREFIX.length));
     }
-    const isTruncated = new TextEncoder().encode(preview).length > MAX_PREVIEW_BYTE_COUNT;
+    const isTruncated =
+      preview === PREVIEW_SUFFIX ||
+      new TextEncoder().encode(preview).length > MAX_PREVIEW_BYTE_COUNT;
     const canReadAgain = isTruncated && args !== undefined && tool?.mutating === false;
     const fullText = canReadAgain ? await readFullText({ tool: name, args }, preview) : null;
     return {
@@ -75,11 +77,8 @@ export function createReadCallReporter(
   async function readFullText(call: ToolInvocation, preview: string): Promise<string | null> {
     const output = await callReadOnlyTool(api, call, signal).catch(() => null);
     if (!output || output.isError) return null;
-    return normalizeText(output.text).startsWith(
-      normalizeText(preview.slice(0, -PREVIEW_SUFFIX.length)),
-    )
-      ? output.text
-      : null;
+    const expectedPrefix = normalizeText(preview.slice(0, -PREVIEW_SUFFIX.length));
+    return normalizeText(output.text).startsWith(expectedPrefix) ? output.text : null;
   }
 
   return {
@@ -88,9 +87,10 @@ export function createReadCallReporter(
       if (call) announcedCalls.push({ tool: call.tool_name, args: call.arguments });
     },
     handleToolResult(metadata) {
+      // A frame that lost its content belongs to the oldest call without a result.
       const frame = toolResultSchema.safeParse(metadata).data;
-      if (!frame) return;
-      const tool = frame.tool_name;
+      const tool = frame?.tool_name ?? announcedCalls[0]?.tool;
+      if (tool === undefined) return;
       const callId = api.transport.createId();
       const args = takeArguments(tool);
       onEvent({
@@ -98,7 +98,7 @@ export function createReadCallReporter(
         request: { callId, tool, args: args ?? {}, mutating: false },
       });
       pendingOutcomes.push(
-        getOutcome(tool, frame.result, args).then((outcome) =>
+        getOutcome(tool, frame?.result ?? PREVIEW_SUFFIX, args).then((outcome) =>
           onEvent({ type: 'toolResult', callId, outcome }),
         ),
       );

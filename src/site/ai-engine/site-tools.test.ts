@@ -113,6 +113,20 @@ describe('read-only calls', () => {
     ]);
   });
 
+  test.each(['請', 'x請', 'xx請'])(
+    'a result that is cut inside %j is still reported',
+    async (start) => {
+      const client = await connectClient(fixture.site);
+      const title = start + '請'.repeat(60);
+      fixture.site.content.updatePost(DRAFT_ID, { title });
+      fixture.site.model.queueReply(READ_DRAFT);
+
+      const { outcomes } = await collectReply(client);
+
+      expect(outcomes).toMatchObject([{ status: 'done', result: { post_title: title } }]);
+    },
+  );
+
   test('a failed read is reported as failed', async () => {
     const client = await connectClient(fixture.site);
     fixture.site.model.queueReply(callTool('wp_get_post', { ID: 1 }));

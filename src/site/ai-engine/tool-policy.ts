@@ -8,7 +8,7 @@ const MAX_DENIED_TOOL_COUNT = 50;
 const OUTBOUND_REQUEST_TOOLS = ['mwai_vision'];
 
 const UNAVAILABLE_REASONS = {
-  unannotated: 'It doesn’t say whether it changes the site, so it could run without your approval.',
+  unannotated: 'It might change the site without your approval.',
   accessLevel: 'The site’s access level doesn’t allow it. Change that in AI Engine → MCP.',
   outboundRequest: 'It opens web addresses that the model picks, without your approval.',
   categoryOmitted: 'The site has more tools than AI Engine can offer safely in one chat.',
