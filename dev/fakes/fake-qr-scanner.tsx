@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import type { QrScanner, ScannerViewProps } from '@/platform/qr-scanner';
-import { spacing } from '@/theme/tokens';
+import { createStylesHook } from '@/theme/theme';
+import { radii, spacing } from '@/theme/tokens';
 
 import type { PreviewSettings } from '../preview-settings';
 import type { TestCode } from '../sites/fake-site';
@@ -20,6 +22,7 @@ export function createFakeQrScanner(settings: PreviewSettings): QrScanner {
 
   function ScannerView({ onScan }: ScannerViewProps): ReactNode {
     const [testCodes, setTestCodes] = useState(settings.testCodes ?? []);
+    const styles = useStyles();
     const isPaused = onScan === undefined;
 
     useEffect(() => {
@@ -29,7 +32,9 @@ export function createFakeQrScanner(settings: PreviewSettings): QrScanner {
     return (
       <View style={styles.codes}>
         {testCodes.map(({ label, payload }) => (
-          <Chip key={label} label={label} onPress={() => onScan?.(payload)} />
+          <Touchable key={label} onPress={() => onScan?.(payload)} style={styles.code}>
+            <Text variant="small">{label}</Text>
+          </Touchable>
         ))}
       </View>
     );
@@ -42,13 +47,19 @@ export function createFakeQrScanner(settings: PreviewSettings): QrScanner {
   };
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   codes: {
-    columnGap: spacing.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: spacing.xs,
     justifyContent: 'center',
     marginTop: 56,
     padding: spacing.sm,
   },
-});
+  code: {
+    backgroundColor: colors.backgroundPrimary,
+    borderRadius: radii.pill,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.sm,
+  },
+}));

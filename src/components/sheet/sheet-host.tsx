@@ -64,6 +64,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: 0,
     paddingTop: spacing.sm,
   },
-  content: { maxWidth: MAX_SHEET_WIDTH },
+  // Android lays the content out at the window's width and centres it on the narrower sheet.
+  content: { alignSelf: 'center', maxWidth: MAX_SHEET_WIDTH, width: '100%' },
   closing: { pointerEvents: 'none' },
 }));

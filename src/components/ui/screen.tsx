@@ -51,11 +51,12 @@ interface ScreenScrollViewProps {
 
 /** Scrolling content at a readable width, which keeps the focused field above the keyboard. */
 export function ScreenScrollView({ refreshControl, children }: ScreenScrollViewProps): ReactNode {
-  const insets = useScreenInsets();
+  const paddingTop = use(InsetCardContext) ? spacing.xl : spacing.sm;
+  const paddingBottom = useScreenInsets().bottom + spacing.xl;
   return (
     <KeyboardAwareScrollView
       bottomOffset={spacing.xxl}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+      contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >
@@ -71,7 +72,6 @@ const styles = StyleSheet.create({
     gap: 20,
     maxWidth: sizes.contentMaxWidth,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
     width: '100%',
   },
 });
