@@ -152,7 +152,8 @@ test('random actions keep the invariants of the message tree', async () => {
       expectOnlyLiveRepliesUnfinished(world.app, rows);
       await expectValidBranches(world.app, rows);
       // A finished message never changes or disappears.
-      expect(rows).toEqual(expect.arrayContaining(finishedRows));
+      const finishedIds = finishedRows.map(({ id }) => id);
+      expect(rows.filter(({ id }) => finishedIds.includes(id))).toEqual(finishedRows);
       finishedRows = rows.filter((row) => !isUnfinished(row));
     }
   });
