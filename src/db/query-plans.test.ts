@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { SqlValue } from '@/platform/sql-driver';
 import {
   CHAT_ID,
+  LOCAL_MODEL,
   seedEdit,
   seedRegeneration,
   seedToolCall,
@@ -26,6 +27,7 @@ const UNBOUNDED_STEP = new RegExp(`^SCAN ${TABLE}\\b|\\(conversation_id=\\?\\)|A
 const OPERATIONS: Record<string, (database: Database, turn: Turn) => Promise<unknown>> = {
   open: (database) => readBranchWindow(database, CHAT_ID, { offset: 0, limit: 50 }),
   send: (database) => seedTurn(database, 'Next'),
+  sendToLocalModel: (database) => seedTurn(database, 'Next', LOCAL_MODEL),
   edit: (database, turn) => seedEdit(database, turn.questionId, 'Edited'),
   regenerate: (database, turn) => seedRegeneration(database, turn.replyId, 'Again'),
   switchSibling: async (database, turn) => {

@@ -1,17 +1,17 @@
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { ConversationSettings } from '@/domain/conversation';
 import { createConversationTitle } from '@/domain/conversation-title';
 import { FailureError } from '@/domain/failure';
 import type { Message } from '@/domain/message';
-import { assertModelAllowed, isLocalOnlyModel, shouldMarkLocalOnly } from '@/domain/privacy';
+import { assertModelAllowed, isLocalOnlyModel } from '@/domain/privacy';
 import type { Scope } from '@/domain/scope';
 
 import { linkAttachments } from './attachments';
 import { findBranchOffset } from './branch';
 import { requireMessage, selectConversation, type StoredConversation } from './conversations';
 import type { Database, Session } from './database';
-import { matchChildrenOf, selectBranchMessages } from './messages';
+import { markUnsentQuestionsLocalOnly } from './local-only-questions';
 import { conversations, drafts, folders, messages } from './schema';
 
 /** A stored question and its pending reply. */
@@ -68,6 +68,7 @@ async function insertMessage(
 /** Adds the pending reply as the new leaf, and stores the settings in `turn.conversation`. */
 async function insertReply(session: Session, turn: Turn): Promise<Turn> {
   const { conversation, questionId, replyId, isImageRequest } = turn;
+  await markUnsentQuestionsLocalOnly(session, questionId, conversation.modelRef);
   await insertMessage(session, conversation, {
     id: replyId,
     parentId: questionId,
@@ -179,19 +180,6 @@ export function storeEditedTurn(
   });
 }
 
-async function markUnsentQuestionLocalOnly(
-  session: Session,
-  { conversation, questionId }: Turn,
-): Promise<void> {
-  const isChild = matchChildrenOf(conversation.id, questionId);
-  const replies = await selectBranchMessages(session, isChild);
-  if (!shouldMarkLocalOnly(replies, conversation.modelRef)) return;
-  await session
-    .update(messages)
-    .set({ isLocalOnly: true })
-    .where(or(eq(messages.id, questionId), and(isChild, eq(messages.role, 'assistant'))));
-}
-
 /**
  * Adds a reply to the question `messageId`, or to the question of the reply `messageId`. Returns
  * null when the message is not on the visible branch, as after the first of two quick taps.
@@ -208,7 +196,6 @@ export function storeRegeneratedTurn(
 
     const { isImageRequest } = message;
     const turn = { conversation, questionId, replyId: createId(), isImageRequest };
-    await markUnsentQuestionLocalOnly(session, turn);
     return insertReply(session, turn);
   });
 }

@@ -43,11 +43,11 @@ function hasSiteOutput(reply: BranchMessage): boolean {
 }
 
 /**
- * Whether a question becomes local-only when `modelRef` answers it. It counts as unsent unless one
- * of its `replies` holds output from the site, so a request in doubt keeps it on the device.
+ * An unsent question becomes local-only when an on-device model answers it. It counts as unsent
+ * unless one of its `replies` holds output from the site, so a request in doubt favours privacy.
  */
-export function shouldMarkLocalOnly(replies: BranchMessage[], modelRef: ModelRef): boolean {
-  return isLocalOnlyModel(modelRef) && !replies.some(hasSiteOutput);
+export function isUnsentQuestion(replies: BranchMessage[]): boolean {
+  return !replies.some(hasSiteOutput);
 }
 
 /** The messages of `path` (oldest first, ending in the question) that `modelRef` may read. */

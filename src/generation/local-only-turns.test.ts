@@ -1,7 +1,13 @@
-import { switchSibling } from '@/db/branch';
+import { selectBranchOfMessage, switchSibling } from '@/db/branch';
 import { DEVICE_SCOPE } from '@/domain/scope';
 import { launchManualApp, type ManualApp } from '@dev/testing/generation/manual-app';
-import { listTexts, LOCAL_MODEL, seedTurn, SERVER_MODEL } from '@dev/testing/generation/seed-data';
+import {
+  listTexts,
+  LOCAL_MODEL,
+  seedTurn,
+  type SendOptions,
+  SERVER_MODEL,
+} from '@dev/testing/generation/seed-data';
 
 const REFUSAL = 'This message stays on this device';
 
@@ -70,9 +76,9 @@ test('a sent question stays shareable when an on-device model answers it again',
 });
 
 describe('a question that failed offline', () => {
-  async function failOffline(isImageRequest = false): Promise<string> {
+  async function failOffline(options?: SendOptions): Promise<string> {
     app.services.network.setState({ isOnline: false });
-    await app.sendText('Unsent', { isImageRequest });
+    await app.sendText('Unsent', options);
     const { id } = await app.waitForEnd();
     app.services.network.setState({ isOnline: true });
     return id;
@@ -94,8 +100,22 @@ describe('a question that failed offline', () => {
     await expect(retry).rejects.toThrow(REFUSAL);
   });
 
+  test('becomes local-only when an on-device model answers an edit with its photo', async () => {
+    const attachmentIds = [(await app.addPhoto()).id];
+    const failedReplyId = await failOffline({ attachmentIds });
+    const [question] = await app.readBranch();
+
+    await app.generation.editMessage(question!.id, { text: 'Edited', attachmentIds }, LOCAL_MODEL);
+
+    await selectBranchOfMessage(app.database, failedReplyId);
+    expect(await readLocalOnlyFlags()).toEqual([true, true]);
+  });
+
   test('stays sendable when it asks for an image, which no on-device model can create', async () => {
-    const retry = app.generation.regenerateReply(await failOffline(true), LOCAL_MODEL);
+    const retry = app.generation.regenerateReply(
+      await failOffline({ isImageRequest: true }),
+      LOCAL_MODEL,
+    );
 
     await expect(retry).rejects.toThrow('On-device models can’t create images');
     expect(await readLocalOnlyFlags()).toEqual([false, false]);

@@ -1,4 +1,5 @@
 import { saveSite, type StoredCatalog } from '@/db/site-catalog';
+import type { Upload } from '@/domain/attachment';
 import { FailureError } from '@/domain/failure';
 import type { BranchMessage } from '@/domain/message';
 import type { ReplyListener } from '@/domain/reply';
@@ -6,7 +7,12 @@ import type { Site } from '@/domain/site';
 import type { ModelChoice } from '@/generation/generation-manager';
 import type { LocalReplyRequest } from '@/inference/local-reply';
 import type { AppServices } from '@/runtime/app-services';
-import type { SiteClient, SiteReplyListener, SiteReplyRequest } from '@/site/site-client';
+import type {
+  PhotoUploadRequest,
+  SiteClient,
+  SiteReplyListener,
+  SiteReplyRequest,
+} from '@/site/site-client';
 
 import { createTestServices } from '../test-services';
 import { SERVER_MODEL, SITE_ID } from './seed-data';
@@ -105,7 +111,10 @@ function createManualSource<Request, Listener extends ReplyListener>(): ManualSo
 export interface ManualApp extends TestApp {
   site: ManualSource<SiteReplyRequest, SiteReplyListener>;
   device: ManualSource<LocalReplyRequest, ReplyListener>;
-  client: jest.MockedObject<Pick<SiteClient, 'uploadPhoto' | 'filterAvailableUploads'>>;
+  client: {
+    uploadPhoto: jest.Mock<Promise<Upload>, [PhotoUploadRequest]>;
+    filterAvailableUploads: jest.Mock<Promise<Upload[]>, [Upload[]]>;
+  };
   /** Answers the next request of `source`, and returns the stored reply. */
   answerWith(text: string, source?: 'site' | 'device'): Promise<BranchMessage>;
   /** Starts a new process on the same storage. This one can no longer write. */
