@@ -110,7 +110,7 @@ export function ExtensionsView(props: ExtensionsViewProps): ReactNode {
         {!catalog && !props.failure && <LoadingState />}
         {catalog?.extensions.length === 0 && (
           <EmptyState
-            description="Add knowledge bases, tool servers or functions in WordPress, under AI Engine. They need its Pro edition. Then pull down to refresh."
+            description="Add knowledge bases, tool servers and functions in WordPress, under AI Engine. They need its Pro edition."
             icon={Blocks}
             title="No extensions yet"
           />
