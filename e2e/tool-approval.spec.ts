@@ -17,7 +17,7 @@ import {
 async function leaveAndReopenChat(page: Page, whileAway = async () => {}): Promise<void> {
   await getButton(page, 'Back').click();
   const conversationRow = page.getByRole('button', {
-    name: new RegExp(`^${PUBLISH_PROMPT}(?!.*Model: )`),
+    name: `${PUBLISH_PROMPT}, `,
   });
   await expect(conversationRow).toBeVisible();
   await whileAway();

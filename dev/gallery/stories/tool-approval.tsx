@@ -37,7 +37,8 @@ function createStory(
     isDestructive: false,
     snapshot: { post: DRAFT_POST, failure: null },
     revision: 0,
-    acceptsInput: true,
+    canApprove: true,
+    canReject: true,
     isApproving: false,
     failure: null,
     onApprove: doNothing,
@@ -51,7 +52,7 @@ const DRAFT_ARGS = { post_title: 'Cardamom buns', post_content: 'Back on **Monda
 
 export const stories: Stories = {
   publish: createStory('wp_update_post', PUBLISH_ARGS),
-  loading: createStory('wp_update_post', PUBLISH_ARGS, { snapshot: null }),
+  loading: createStory('wp_update_post', PUBLISH_ARGS, { snapshot: null, canApprove: false }),
   rechecking: createStory('wp_update_post', PUBLISH_ARGS, { isApproving: true }),
   'new-draft': createStory('wp_create_post', DRAFT_ARGS, { snapshot: NO_POST }),
   'content-diff': createStory(

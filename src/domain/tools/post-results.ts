@@ -76,7 +76,7 @@ function tracePosts(calls: ToolCall[]): PostTrace {
     for (const post of call.mutating ? [changedPost] : readResultPosts(call.result)) {
       if (!post) continue;
       posts.set(post.id, post);
-      if (post.id === readPostId(call)) readIds.add(post.id);
+      if (call.tool === 'wp_get_post' || post.id === readPostId(call)) readIds.add(post.id);
     }
   }
   return { posts, changedIds, readIds };
@@ -101,7 +101,9 @@ export function findSubjectTitles(calls: ToolCall[]): Map<string, string | null>
     calls.map((call) => {
       const resultPosts = call.status === 'done' ? readResultPosts(call.result) : [];
       resultPosts.forEach((post) => titlesByPostId.set(post.id, post.title));
-      return [call.id, call.subjectTitle ?? titlesByPostId.get(readPostId(call)) ?? null];
+      // Some sites report a read without its arguments.
+      const postId = readPostId(call) ?? resultPosts[0]?.id ?? null;
+      return [call.id, call.subjectTitle ?? titlesByPostId.get(postId) ?? null];
     }),
   );
 }

@@ -16,11 +16,14 @@ function findSplitIndex(text: string, maxLength: number): number {
   return /[\uD800-\uDBFF]$/.test(head) ? maxLength - 1 : maxLength;
 }
 
-/** Divides spans into chunks of at most `MAX_CHUNK_LENGTH` characters, losing none. */
-export function chunkSpans<Type extends string>(spans: Span<Type>[]): Span<Type>[][] {
+/** Divides spans into chunks of at most `maxLength` characters, losing none. */
+export function chunkSpans<Type extends string>(
+  spans: Span<Type>[],
+  maxLength = MAX_CHUNK_LENGTH,
+): Span<Type>[][] {
   const chunks: Span<Type>[][] = [];
   let chunk: Span<Type>[] = [];
-  let remainingLength = MAX_CHUNK_LENGTH;
+  let remainingLength = maxLength;
 
   for (const { type, text } of spans) {
     let offset = 0;
@@ -31,7 +34,7 @@ export function chunkSpans<Type extends string>(spans: Span<Type>[]): Span<Type>
       chunks.push(chunk);
       chunk = [];
       offset += splitIndex;
-      remainingLength = MAX_CHUNK_LENGTH;
+      remainingLength = maxLength;
     }
     chunk.push({ type, text: text.slice(offset) });
     remainingLength -= text.length - offset;

@@ -34,7 +34,7 @@ const RISK_APPEARANCES: Record<ToolRisk, Omit<SheetBadge, 'label'>> = {
 };
 
 export function ApprovalView(props: ApprovalViewProps): ReactNode {
-  const { call, snapshot, revision, isDestructive, acceptsInput, failure } = props;
+  const { call, snapshot, revision, isDestructive, failure } = props;
   const risk = assessRisk(call, { isDestructive, currentStatus: snapshot?.post?.status ?? null });
   const title = `${describeAction(call, snapshot?.post ?? {}).imperative}?`;
   const notices = listApprovalNotices(call, snapshot, revision > 0);
@@ -56,7 +56,7 @@ export function ApprovalView(props: ApprovalViewProps): ReactNode {
       {failure && <FailureCard failure={failure} />}
       <View style={styles.buttons}>
         <Button
-          isDisabled={!acceptsInput}
+          isDisabled={!props.canReject}
           label="Reject"
           onPress={props.onReject}
           style={styles.button}
@@ -64,7 +64,7 @@ export function ApprovalView(props: ApprovalViewProps): ReactNode {
         />
         <Button
           isBusy={props.isApproving}
-          isDisabled={!acceptsInput || !snapshot}
+          isDisabled={!props.canApprove}
           label="Approve"
           onPress={props.onApprove}
           style={styles.button}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -53,6 +53,9 @@ export function ValueChange({ label, before, after }: ValueChangeProps): ReactNo
   );
 }
 
+/** Keeps an old word and its replacement from reading as one word. */
+const THIN_SPACE = '\u2009';
+
 const SPOKEN_PREFIXES = { unchanged: '', omitted: '', removed: 'Removed: ', added: 'Added: ' };
 
 interface DiffChunkProps {
@@ -80,9 +83,10 @@ export function DiffChunk({ label, spans, isLastChunk }: DiffChunkProps): ReactN
       )}
       <Text style={styles.prose}>
         {spans.map(({ type, text }, index) => (
-          <Text key={index} style={[styles.prose, styles[type]]}>
-            {text}
-          </Text>
+          <Fragment key={index}>
+            {type === 'added' && spans[index - 1]?.type === 'removed' && THIN_SPACE}
+            <Text style={[styles.prose, styles[type]]}>{text}</Text>
+          </Fragment>
         ))}
       </Text>
     </View>

@@ -14,16 +14,17 @@ import { fetchPostSnapshot, NO_POST, type PostSnapshot } from './post-snapshot';
 
 /**
  * A sheet rises under a finger that may still be tapping Stop, or the previous sheet's Approve.
- * Its buttons stay disabled this long after it appears, and again after its comparison changes.
+ * Its buttons stay disabled this long after it appears, and Approve also after each comparison.
  */
-export const INPUT_DELAY_MS = 700;
+const INPUT_DELAY_MS = 700;
 
 export interface ApprovalDecision {
   /** Null while the post is being read. */
   snapshot: PostSnapshot | null;
   /** How often an Approve was held back, because the post no longer matched the comparison. */
   revision: number;
-  acceptsInput: boolean;
+  canApprove: boolean;
+  canReject: boolean;
   isApproving: boolean;
   /** Why the decision could not be stored. */
   failure: Failure | null;
@@ -31,21 +32,20 @@ export interface ApprovalDecision {
   onReject: () => void;
 }
 
-/** Returns false for `INPUT_DELAY_MS` after the first render and after each change of `revision`. */
-function useInputDelay(revision: number): boolean {
-  const [elapsedRevision, setElapsedRevision] = useState<number | null>(null);
+/** Returns false while `subject` is null, and for `INPUT_DELAY_MS` after each new value. */
+function useInputDelay(subject: object | null): boolean {
+  const [elapsedSubject, setElapsedSubject] = useState<object | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setElapsedRevision(revision), INPUT_DELAY_MS);
+    const timer = setTimeout(() => setElapsedSubject(subject), INPUT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [revision]);
-  return elapsedRevision === revision;
+  }, [subject]);
+  return subject !== null && subject === elapsedSubject;
 }
 
 export function useApprovalDecision(call: ToolCall, scope: Scope): ApprovalDecision {
   const { generation, sites } = useRuntime();
   const queryClient = useQueryClient();
   const [revision, setRevision] = useState(0);
-  const acceptsInput = useInputDelay(revision);
 
   const operation = readPostOperation(call);
   const hasExistingPost = operation !== null && operation.type !== 'create';
@@ -70,6 +70,10 @@ export function useApprovalDecision(call: ToolCall, scope: Scope): ApprovalDecis
     },
   });
 
+  const isUndecided = decision.isIdle || decision.isError;
+  const isSheetSettled = useInputDelay(call);
+  const isComparisonSettled = useInputDelay(snapshot);
+
   function approveIfUnchanged(latestSnapshot: PostSnapshot): void {
     if (dequal(latestSnapshot.post, snapshot?.post)) return decision.mutate(true);
     queryClient.setQueryData(queryKey, latestSnapshot);
@@ -80,7 +84,8 @@ export function useApprovalDecision(call: ToolCall, scope: Scope): ApprovalDecis
   return {
     snapshot,
     revision,
-    acceptsInput: acceptsInput && !decision.isPending && !decision.isSuccess,
+    canApprove: isUndecided && isComparisonSettled,
+    canReject: isUndecided && isSheetSettled,
     isApproving: recheck.isPending,
     failure: decision.error && toFailure(decision.error),
     // A callback given to `mutate` is dropped on unmount, on `reset` and on the next `mutate`, so

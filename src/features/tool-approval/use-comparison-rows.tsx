@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,40 +9,54 @@ import type { ToolCall } from '@/domain/tool-call';
 import { comparePost, type FieldChange } from '@/domain/tools/post-comparison';
 import { chunkSpans } from '@/domain/tools/text-spans';
 import { escapeHiddenCharacters } from '@/domain/tools/visible-text';
-import { diffWords, omitUnchangedText } from '@/domain/tools/word-diff';
+import { type DiffSpan, diffWords, omitUnchangedText } from '@/domain/tools/word-diff';
 import { FrameRow } from '@/features/tool-calls/FrameRow';
 import { spacing } from '@/theme/tokens';
 
 import { DiffChunk, ValueChange } from './FieldChangeRows';
 import type { PostSnapshot } from './post-snapshot';
 
-/** Longer values go through the word diff, which splits them into rows. */
-const MAX_SHORT_VALUE_LENGTH = 300;
+/** A longer value goes through the word diff, and shows only this much until it is expanded. */
+const PREVIEW_LENGTH = 320;
 
-function createChangeContents({ label, before, after, isProse }: FieldChange): ReactElement[] {
-  if (!isProse && Math.max(before?.length ?? 0, after.length) <= MAX_SHORT_VALUE_LENGTH) {
-    return [<ValueChange after={after} before={before} key={0} label={label} />];
+interface FieldContents {
+  /** The contents of the field's rows. */
+  full: ReactElement[];
+  /** Null when the field is short enough to show whole. */
+  preview: ReactElement | null;
+}
+
+function createFieldContents({ label, before, after, isProse }: FieldChange): FieldContents {
+  if (!isProse && Math.max(before?.length ?? 0, after.length) <= PREVIEW_LENGTH) {
+    return {
+      full: [<ValueChange after={after} before={before} key={0} label={label} />],
+      preview: null,
+    };
   }
-  const spans =
+  const spans: DiffSpan[] =
     before === null
-      ? [{ type: 'unchanged' as const, text: after }]
+      ? [{ type: 'unchanged', text: after }]
       : omitUnchangedText(diffWords(before, after));
   const chunks = chunkSpans(
     spans.map((span) => ({ ...span, text: escapeHiddenCharacters(span.text) })),
   );
-  return chunks.map((chunk, index) => (
-    <DiffChunk
-      isLastChunk={index === chunks.length - 1}
-      key={index}
-      label={index === 0 ? label : null}
-      spans={chunk}
-    />
-  ));
+  const [previewSpans = [], ...otherSpans] = chunkSpans(chunks[0] ?? [], PREVIEW_LENGTH);
+  const isLong = chunks.length > 1 || otherSpans.length > 0;
+  return {
+    full: chunks.map((chunk, index) => (
+      <DiffChunk
+        isLastChunk={index === chunks.length - 1}
+        key={index}
+        label={index === 0 ? label : null}
+        spans={chunk}
+      />
+    )),
+    preview: isLong ? <DiffChunk isLastChunk label={label} spans={previewSpans} /> : null,
+  };
 }
 
 interface ComparisonContents {
-  /** The row contents of each changed field. */
-  fields: ReactElement[][];
+  fields: FieldContents[];
   note: string | null;
 }
 
@@ -49,12 +64,12 @@ function buildComparison(call: ToolCall, snapshot: PostSnapshot | null): Compari
   // Without the current post, a list of new values would read as if it were a comparison.
   if (!snapshot || snapshot.failure) return { fields: [], note: null };
   const { changes, note } = comparePost(call, snapshot.post);
-  return { fields: changes.map(createChangeContents), note };
+  return { fields: changes.map(createFieldContents), note };
 }
 
 /**
  * The before and after of each changed field, as rows for `ToolSheetLayout`. A long field starts
- * with its first chunk only, so that the tool's name and arguments stay near.
+ * as a preview, so that the tool's name and arguments stay near.
  */
 export function useComparisonRows(call: ToolCall, snapshot: PostSnapshot | null): ReactElement[] {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -68,26 +83,22 @@ export function useComparisonRows(call: ToolCall, snapshot: PostSnapshot | null)
     ];
   }
 
-  const items = fields.flatMap((contents, fieldIndex) => {
-    const isCollapsed = contents.length > 1 && !isExpanded;
-    const visibleContents = isCollapsed
-      ? [
-          contents[0],
-          <Button
-            isCompact
-            key="expand"
-            label="Show all"
-            onPress={() => setIsExpanded(true)}
-            variant="plain"
-          />,
-        ]
-      : contents;
-    return visibleContents.map((content, index) => ({
+  const expandButton = (
+    <Button
+      icon={ChevronDown}
+      isCompact
+      label="Show all"
+      onPress={() => setIsExpanded(true)}
+      variant="plain"
+    />
+  );
+  const items = fields.flatMap(({ full, preview }, fieldIndex) =>
+    (preview && !isExpanded ? [preview, expandButton] : full).map((content, index) => ({
       key: `change-${fieldIndex}-${index}`,
-      hasSeparator: index === 0,
+      hasSeparator: index === 0 || content === expandButton,
       content,
-    }));
-  });
+    })),
+  );
 
   const rows = items.map(({ key, hasSeparator, content }, index) => (
     <FrameRow

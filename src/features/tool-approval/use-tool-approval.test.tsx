@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { findAwaitingToolCall } from '@/db/tool-calls';
@@ -23,7 +23,6 @@ jest.mock('expo-router', () => ({
 const CONVERSATION_ID = 'conversation';
 const DRAFT_ID = 214;
 const PUBLISH_ARGS = { ID: DRAFT_ID, fields: { post_status: 'publish' } };
-const WAIT_OPTIONS = { timeout: 20_000 };
 
 let site: FakeSite;
 let runtime: Runtime;
@@ -37,11 +36,10 @@ function OpenChat({ scope }: { scope: Scope }): null {
 
 const getButton = (name: string) => screen.getByRole('button', { name });
 
-const waitForEnabledApprove = () =>
-  waitFor(() => expect(getButton('Approve')).toBeEnabled(), WAIT_OPTIONS);
+const waitForEnabledApprove = () => waitFor(() => expect(getButton('Approve')).toBeEnabled());
 
 const waitForClosedSheet = () =>
-  waitFor(() => expect(screen.queryByTestId('bottom-sheet')).toBeNull(), WAIT_OPTIONS);
+  waitFor(() => expect(screen.queryByTestId('bottom-sheet')).toBeNull());
 
 async function requestApproval(tool: string, args: JsonObject): Promise<void> {
   const baseServices = createTestServices();
@@ -57,22 +55,20 @@ async function requestApproval(tool: string, args: JsonObject): Promise<void> {
   runtime = await renderWithRuntime(<OpenChat scope={scope} />, services);
   site.model.queueReply(callTool(tool, args));
 
-  await act(() =>
-    runtime.generation.sendMessage({
-      conversationId: CONVERSATION_ID,
-      scope,
-      settings: {
-        folderId: null,
-        modelRef: { kind: 'server', id: 'claude-sonnet' },
-        modelName: 'Claude Sonnet',
-        toolsEnabled: true,
-        extensionIds: [],
-      },
-      text: 'Go ahead',
-      attachmentIds: [],
-      isImageRequest: false,
-    }),
-  );
+  await runtime.generation.sendMessage({
+    conversationId: CONVERSATION_ID,
+    scope,
+    settings: {
+      folderId: null,
+      modelRef: { kind: 'server', id: 'claude-sonnet' },
+      modelName: 'Claude Sonnet',
+      toolsEnabled: true,
+      extensionIds: [],
+    },
+    text: 'Go ahead',
+    attachmentIds: [],
+    isImageRequest: false,
+  });
   await waitForEnabledApprove();
 }
 
@@ -81,11 +77,11 @@ async function interruptRecheck(interrupt: () => void): Promise<void> {
   let openGate!: () => void;
   requestGate = new Promise((resolve) => (openGate = resolve));
   fireEvent.press(getButton('Approve'));
-  await waitFor(() => expect(getButton('Approve')).toBeBusy(), WAIT_OPTIONS);
+  await waitFor(() => expect(getButton('Approve')).toBeBusy());
   interrupt();
   await waitForClosedSheet();
   openGate();
-  await waitFor(() => expect(runtime.queryClient.isMutating()).toBe(0), WAIT_OPTIONS);
+  await waitFor(() => expect(runtime.queryClient.isMutating()).toBe(0));
 }
 
 beforeEach(async () => {
@@ -94,9 +90,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  await act(() => runtime.generation.stopReply(CONVERSATION_ID));
-  screen.unmount();
-  runtime.queryClient.clear();
+  await runtime.generation.stopReply(CONVERSATION_ID);
   await site.close();
 });
 
@@ -106,10 +100,7 @@ test('Approve runs the call and closes the sheet', async () => {
   fireEvent.press(getButton('Approve'));
 
   await waitForClosedSheet();
-  await waitFor(
-    () => expect(site.content.findPost(DRAFT_ID)?.status).toBe('publish'),
-    WAIT_OPTIONS,
-  );
+  await waitFor(() => expect(site.content.findPost(DRAFT_ID)?.status).toBe('publish'));
 });
 
 test('the request is announced with its summary and risk', async () => {
@@ -147,7 +138,7 @@ test('a call on a post that stays unreadable can be approved', async () => {
 
   fireEvent.press(getButton('Approve'));
 
-  await waitFor(() => expect(site.content.changes).toHaveLength(1), WAIT_OPTIONS);
+  await waitFor(() => expect(site.content.changes).toHaveLength(1));
 });
 
 test('Approve is held back when the post can no longer be read', async () => {
@@ -156,7 +147,7 @@ test('Approve is held back when the post can no longer be read', async () => {
 
   fireEvent.press(getButton('Approve'));
 
-  expect(await screen.findByText(/Approve again to go ahead/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText(/Approve again to go ahead/)).toBeOnTheScreen();
   expect(await findAwaitingToolCall(runtime.database, CONVERSATION_ID)).not.toBeNull();
 });
 

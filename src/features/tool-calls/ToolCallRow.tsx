@@ -22,6 +22,8 @@ interface ToolCallRowProps {
   onPress: () => void;
 }
 
+const ICON_SIZE = 18;
+const ICON_GAP = 10;
 const REVIEW_APPEARANCE = { color: 'accent', icon: ChevronRight } as const;
 
 export function ToolCallRow(props: ToolCallRowProps): ReactNode {
@@ -41,41 +43,44 @@ export function ToolCallRow(props: ToolCallRowProps): ReactNode {
       onPress={onPress}
       style={styles.row}
     >
-      <Icon color="textSecondary" icon={TOOL_ICONS[action.category]} size={18} />
-      <View style={styles.text}>
-        <Text numberOfLines={2}>{title}</Text>
-        {note !== null && (
-          <Text color="textSecondary" numberOfLines={3} variant="caption">
-            {note}
-          </Text>
-        )}
+      <View style={styles.line}>
+        <Icon color="textSecondary" icon={TOOL_ICONS[action.category]} size={ICON_SIZE} />
+        <Text numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
+        <View style={styles.status}>
+          {!isIconSufficient && (
+            <Text color={color} style={styles.statusLabel} variant="captionStrong">
+              {statusLabel}
+            </Text>
+          )}
+          {phase === 'inProgress' ? (
+            <ActivityIndicator aria-hidden color={colors.textSecondary} size="small" />
+          ) : (
+            <Icon color={color} icon={icon} size={16} />
+          )}
+        </View>
       </View>
-      <View style={styles.status}>
-        {!isIconSufficient && (
-          <Text color={color} style={styles.statusLabel} variant="captionStrong">
-            {statusLabel}
-          </Text>
-        )}
-        {phase === 'inProgress' ? (
-          <ActivityIndicator aria-hidden color={colors.textSecondary} size="small" />
-        ) : (
-          <Icon color={color} icon={icon} size={16} />
-        )}
-      </View>
+      {note !== null && (
+        <Text color="textSecondary" style={styles.note} variant="caption">
+          {note}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 10,
+    gap: spacing.xxs,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: spacing.xxs },
+  line: { alignItems: 'center', flexDirection: 'row', gap: ICON_GAP },
+  title: { flex: 1 },
+  note: { marginStart: ICON_SIZE + ICON_GAP },
   status: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs, maxWidth: '42%' },
   statusLabel: { flexShrink: 1, textAlign: 'right' },
 });

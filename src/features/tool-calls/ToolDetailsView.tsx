@@ -2,7 +2,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { FailureCard } from '@/components/ui/failure-card';
 import type { Failure } from '@/domain/failure';
 import type { ToolCall } from '@/domain/tool-call';
 import { decodeJson } from '@/domain/tools/json-values';
@@ -29,17 +28,15 @@ interface ToolDetailsViewProps {
   outcomeCheck: OutcomeCheck | null;
 }
 
-function OutcomeCheckFooter(check: OutcomeCheck): ReactNode {
+const NO_RECORD_NOTICE = {
+  title: 'The site has no record of it yet',
+  detail:
+    'It may still be running, or it may never have arrived. Quoin won’t resend it, so look at your site before you ask again.',
+};
+
+function OutcomeCheckButtons(check: OutcomeCheck): ReactNode {
   return (
     <>
-      {check.failure && <FailureCard failure={check.failure} />}
-      {check.isInconclusive && (
-        <ToolNotice
-          detail="It may still be running, or it may never have arrived. Quoin won’t send it again, so look at your site before you ask for it again."
-          icon={CircleQuestionMark}
-          title="The site has no record of it yet"
-        />
-      )}
       <Button isBusy={check.isChecking} label="Check the site" onPress={check.onCheck} />
       {check.isInconclusive && (
         <Button label="Open WordPress" onPress={check.onOpenSite} variant="secondary" />
@@ -57,6 +54,17 @@ export function ToolDetailsView({
   const { color, icon } = PHASE_APPEARANCES[state.phase];
   const hasResult = call.status === 'done' || call.status === 'failed';
 
+  const notice = outcomeCheck?.isInconclusive ? NO_RECORD_NOTICE : outcomeCheck?.failure;
+  const noticeRows = notice
+    ? [
+        <ToolNotice
+          detail={notice.detail}
+          icon={CircleQuestionMark}
+          key="notice"
+          title={notice.title}
+        />,
+      ]
+    : [];
   const argumentRows = createJsonRows({ name: 'arguments', title: call.tool, value: call.args });
   const resultRows = hasResult
     ? createJsonRows({
@@ -73,8 +81,9 @@ export function ToolDetailsView({
         color: color === 'textSecondary' ? 'textPrimary' : color,
         icon,
       }}
-      footer={outcomeCheck && <OutcomeCheckFooter {...outcomeCheck} />}
-      rows={[...argumentRows, ...resultRows]}
+      footer={outcomeCheck && <OutcomeCheckButtons {...outcomeCheck} />}
+      rows={[...noticeRows, ...argumentRows, ...resultRows]}
+      scrollResetKey={noticeRows.length}
       subtitle={state.note}
       title={state.title}
     />

@@ -31,7 +31,11 @@ export function ToolSheetLayout(props: ToolSheetLayoutProps): ReactNode {
       <Text role="heading" variant="heading">
         {title}
       </Text>
-      {subtitle !== null && <Text color="textSecondary">{subtitle}</Text>}
+      {subtitle !== null && (
+        <Text color="textSecondary" variant="caption">
+          {subtitle}
+        </Text>
+      )}
     </View>
   );
 
@@ -56,10 +60,10 @@ export function ToolSheetLayout(props: ToolSheetLayoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, gap: spacing.md, paddingBottom: spacing.lg, paddingTop: spacing.sm },
+  sheet: { flexShrink: 1, gap: spacing.md, paddingBottom: spacing.lg, paddingTop: spacing.md },
   list: { flexGrow: 0 },
   content: { paddingHorizontal: SIDE_PADDING },
   heading: { gap: spacing.xs },
   badge: { flexDirection: 'row', paddingBottom: spacing.sm },
-  footer: { gap: spacing.md, paddingHorizontal: SIDE_PADDING, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: SIDE_PADDING, paddingTop: spacing.xs },
 });
