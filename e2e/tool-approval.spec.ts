@@ -229,7 +229,7 @@ test('200 KB of arguments scroll to their end with the buttons in reach', async 
   const body = sheet.getByTestId('tool-sheet-body');
 
   await expect(async () => {
-    await body.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+    await body.evaluate((element) => (element.scrollTop = element.scrollHeight));
     await expect(body.getByText('THE END"').last()).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50] });
 
