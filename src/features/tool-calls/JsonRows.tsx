@@ -107,7 +107,7 @@ export function createJsonRows(section: JsonSection): ReactElement[] {
 const styles = StyleSheet.create({
   header: { alignItems: 'center', flexDirection: 'row', paddingLeft: 14 },
   title: { flex: 1, paddingVertical: spacing.sm },
-  block: { direction: 'ltr', paddingHorizontal: 14 },
+  block: { paddingHorizontal: 14 },
   firstBlock: { paddingTop: spacing.md },
   lastBlock: { paddingBottom: spacing.md },
   line: { textAlign: 'left', writingDirection: 'ltr' },
