@@ -10,7 +10,7 @@ import { updateSearchIndex } from './search-index';
 
 const PAGE_SIZE = 15;
 /** The number of matching entries that one statement groups into conversations. */
-const MATCH_WINDOW_SIZE = 500;
+const MATCH_WINDOW_SIZE = 200;
 
 export interface SearchResult {
   conversationId: string;
@@ -44,6 +44,7 @@ interface SearchInput {
 type ResultRow = [
   entryId: number,
   conversationSequence: number,
+  windowMatchCount: number,
   conversationId: string,
   scope: Scope,
   title: string,
@@ -56,7 +57,10 @@ type ResultRow = [
 
 const FIRST_CURSOR: SearchCursor = { entryId: Number.MAX_SAFE_INTEGER, conversationSequences: [] };
 
-/** Orders by rowid, which FTS5 returns without a sort, so it stops at the end of the window. */
+/**
+ * Orders by rowid, which FTS5 returns without a sort, so it stops at the end of the window. The
+ * window starts at an unlisted entry, because skipping a long conversation is cheaper outside FTS5.
+ */
 function selectResultRows(
   session: Session,
   expression: string,
@@ -64,22 +68,26 @@ function selectResultRows(
   limit: number,
 ): Promise<ResultRow[]> {
   return session.values<ResultRow>(sql`
-    WITH matches AS (
+    WITH listed AS (
+      SELECT value FROM json_each(${JSON.stringify(cursor.conversationSequences)})
+    ), matches AS (
       SELECT entry.* FROM search_index
       CROSS JOIN search_entries AS entry ON entry.id = search_index.rowid
       WHERE search_index MATCH ${expression}
-        AND search_index.rowid < CAST(${cursor.entryId} AS INTEGER)
-        AND entry.conversation_sequence NOT IN (
-          SELECT value FROM json_each(${JSON.stringify(cursor.conversationSequences)}))
+        AND search_index.rowid <= (
+          SELECT id FROM search_entries
+          WHERE id < ${cursor.entryId} AND conversation_sequence NOT IN listed
+          ORDER BY id DESC LIMIT 1)
+        AND entry.conversation_sequence NOT IN listed
       ORDER BY search_index.rowid DESC
       LIMIT ${MATCH_WINDOW_SIZE}
     ), newest AS (
       SELECT max(id) AS id, conversation_sequence, max(message_sequence) AS message_sequence
       FROM matches GROUP BY conversation_sequence ORDER BY 1 DESC LIMIT ${limit}
     )
-    SELECT newest.id, conversation.sequence, conversation.id, conversation.scope,
-      conversation.title, folder.name, coalesce(message.created_at, conversation.updated_at),
-      message.id, message.role, message.text
+    SELECT newest.id, conversation.sequence, (SELECT count(*) FROM matches),
+      conversation.id, conversation.scope, conversation.title, folder.name,
+      coalesce(message.created_at, conversation.updated_at), message.id, message.role, message.text
     FROM newest
     JOIN conversations AS conversation ON conversation.sequence = newest.conversation_sequence
     LEFT JOIN folders AS folder ON folder.id = conversation.folder_id
@@ -88,7 +96,7 @@ function selectResultRows(
 }
 
 function toSearchResult(row: ResultRow): SearchResult {
-  const [, , conversationId, scope, title, folderName, timestamp, messageId, role, text] = row;
+  const [, , , conversationId, scope, title, folderName, timestamp, messageId, role, text] = row;
   const message = messageId === null ? null : { id: messageId, role, text };
   return { conversationId, scope, title, folderName, date: new Date(timestamp), message };
 }
@@ -110,14 +118,14 @@ export async function searchConversations(
 
     while (results.length < PAGE_SIZE) {
       const rows = await selectResultRows(session, expression, cursor, PAGE_SIZE - results.length);
-      const lastRow = rows.at(-1);
-      if (!lastRow) return { results, nextCursor: null };
-
       results.push(...rows.map(toSearchResult));
-      cursor = {
-        entryId: lastRow[0],
-        conversationSequences: [...cursor.conversationSequences, ...rows.map((row) => row[1])],
-      };
+
+      const [entryId = 0, , windowMatchCount = 0] = rows.at(-1) ?? [];
+      if (windowMatchCount < MATCH_WINDOW_SIZE && results.length < PAGE_SIZE) {
+        return { results, nextCursor: null };
+      }
+      const sequences = rows.map(([, conversationSequence]) => conversationSequence);
+      cursor = { entryId, conversationSequences: [...cursor.conversationSequences, ...sequences] };
     }
     return { results, nextCursor: cursor };
   });

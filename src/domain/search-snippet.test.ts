@@ -31,11 +31,17 @@ test('highlightMatches keeps every character of the text', () => {
 });
 
 test('a snippet starts at a word shortly before a late match', () => {
-  const text = `${'Earlier words. '.repeat(100)}Please pay the invoice by Friday.`;
+  const text = `${'Earlier words. '.repeat(100)}Please pay the invoice by Friday, or call us to agree a date.`;
 
   expect(formatSegments(createSnippet(text, [['invoice']]))).toBe(
-    '…words. Please pay the [invoice] by Friday.',
+    '…words. Please pay the [invoice] by Friday, or call us to agree a date.',
   );
+});
+
+test('a short text is shown whole', () => {
+  const snippet = createSnippet('Ask the mill to put both orders on one invoice.', [['invoice']]);
+
+  expect(formatSegments(snippet)).toBe('Ask the mill to put both orders on one [invoice].');
 });
 
 test('a snippet of a long text ends with an ellipsis', () => {

@@ -10,11 +10,13 @@ interface TextRange {
   end: number;
 }
 
-/** Short enough that the first match is within two lines, also at a large text size. */
+/** Short enough that the first match is within two lines. */
 const LEADING_CONTEXT_LENGTH = 28;
 const UNSPACED_LEADING_CONTEXT_LENGTH = 12;
+/** A match near the end of a text gets more leading context, up to this snippet length. */
+const MIN_SNIPPET_LENGTH = 60;
 /** More than the two lines that a result shows on a tablet. */
-const SNIPPET_LENGTH = 240;
+const MAX_SNIPPET_LENGTH = 240;
 
 function endsWithPhrase(occurrences: TermOccurrence[], phrase: SearchPhrase): boolean {
   const offset = occurrences.length - phrase.length;
@@ -63,7 +65,11 @@ function alignToCodePoint(text: string, index: number): number {
 }
 
 function findSnippetStart(text: string, matchStart: number): number {
-  const windowStart = Math.max(0, matchStart - LEADING_CONTEXT_LENGTH);
+  const preferredStart = Math.min(
+    matchStart - LEADING_CONTEXT_LENGTH,
+    text.length - MIN_SNIPPET_LENGTH,
+  );
+  const windowStart = Math.max(0, preferredStart);
   const spaceIndex = text.slice(windowStart, matchStart).indexOf(' ');
   if (spaceIndex === -1) {
     return alignToCodePoint(text, Math.max(0, matchStart - UNSPACED_LEADING_CONTEXT_LENGTH));
@@ -75,7 +81,7 @@ function findSnippetStart(text: string, matchStart: number): number {
 export function createSnippet(text: string, phrases: SearchPhrase[]): TextSegment[] {
   const [firstMatch] = iterateMatches(text, phrases);
   const start = findSnippetStart(text, firstMatch?.start ?? 0);
-  const end = alignToCodePoint(text, start + SNIPPET_LENGTH);
+  const end = alignToCodePoint(text, start + MAX_SNIPPET_LENGTH);
   const excerpt = `${start > 0 ? '…' : ''}${text.slice(start, end)}${end < text.length ? '…' : ''}`;
   return highlightMatches(excerpt, phrases);
 }

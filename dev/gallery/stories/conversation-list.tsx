@@ -1,5 +1,9 @@
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { View } from 'react-native';
 
+import { Avatar } from '@/components/ui/avatar';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import {
   ConversationListView,
   type ConversationListViewProps,
@@ -9,7 +13,7 @@ import type { FolderChipsProps } from '@/features/folders/FolderChips';
 import { FolderEditorView } from '@/features/folders/FolderEditorView';
 import { FolderPickerView } from '@/features/folders/FolderPickerView';
 import { SiteSwitcher } from '@/features/sites/SiteSwitcher';
-import { sizes } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import {
   CONVERSATIONS,
@@ -18,7 +22,21 @@ import {
   LONG_FOLDERS,
   TODAY,
 } from '../conversation-list-fixtures';
+import { HARBOR_BAKERY } from '../site-fixtures';
 import { doNothing, type Stories, type Story } from '../story';
+
+/** The gallery's database has no site for `SiteSwitcher` to show. */
+function SiteName() {
+  return (
+    <View style={{ alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: spacing.sm }}>
+      <Avatar isProminent name={HARBOR_BAKERY.label} size={28} />
+      <Text numberOfLines={1} variant="header">
+        {HARBOR_BAKERY.label}
+      </Text>
+      <Icon color="textSecondary" icon={ChevronsUpDown} size={16} />
+    </View>
+  );
+}
 
 function createListStory(
   props: Partial<ConversationListViewProps>,
@@ -46,7 +64,7 @@ function createListStory(
         onScan={doNothing}
         onSearch={doNothing}
         replyingConversationIds={[]}
-        siteSwitcher={<SiteSwitcher />}
+        siteSwitcher={props.isDeviceScope ? <SiteSwitcher /> : <SiteName />}
         status="success"
         today={TODAY}
         {...props}

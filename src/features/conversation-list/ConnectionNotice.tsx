@@ -27,7 +27,7 @@ export function ConnectionNotice({ problem, onScan }: ConnectionNoticeProps): Re
         <View style={styles.text}>
           <Text variant="rowStrong">You’re offline</Text>
           <Text color="textSecondary" variant="caption">
-            Your chats are here, and models on this device still answer.
+            You can still read chats and use on-device models.
           </Text>
         </View>
       </View>

@@ -86,6 +86,7 @@ export function ConversationRow(props: ConversationRowProps): ReactNode {
         </View>
         <View style={styles.line}>
           <RowDetail
+            hasPriority={folderName !== undefined}
             icon={conversation.modelRef.kind === 'local' ? Smartphone : undefined}
             label={conversation.modelName}
           />
@@ -111,6 +112,6 @@ const useStyles = createStylesHook((colors) => ({
   row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: 10 },
   sidebarRow: { paddingHorizontal: spacing.md },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
-  title: { flex: 1, marginEnd: 6 },
+  title: { flexShrink: 1, marginEnd: 'auto', paddingEnd: 6 },
   replyingDot: { backgroundColor: colors.accent, borderRadius: radii.pill, height: 6, width: 6 },
 }));

@@ -22,7 +22,7 @@ export function ListPlaceholder(props: ListPlaceholderProps): ReactNode {
   if (props.status === 'error') {
     return (
       <EmptyState
-        description="They’re still on this device. Try again, or restart Quoin."
+        description="Nothing was deleted. Try again, or close Quoin and open it again."
         icon={CircleAlert}
         title="Couldn’t load your chats"
       >
@@ -48,7 +48,7 @@ export function ListPlaceholder(props: ListPlaceholderProps): ReactNode {
       description={
         props.isDeviceScope
           ? 'Ask anything. What you write here never leaves this device.'
-          : 'Ask anything, draft a post or check how your site is doing.'
+          : 'Ask anything, draft a post or find out how your site is doing.'
       }
       icon={MessageSquare}
       title="No conversations yet"

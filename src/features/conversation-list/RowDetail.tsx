@@ -6,10 +6,17 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/theme/tokens';
 
+interface RowDetailProps {
+  icon?: LucideIcon;
+  label: string;
+  /** Set on the first of two details, so that a long second one is truncated before it. */
+  hasPriority?: boolean;
+}
+
 /** A model, folder or scope below a conversation's title. */
-export function RowDetail({ icon, label }: { icon?: LucideIcon; label: string }): ReactNode {
+export function RowDetail({ icon, label, hasPriority = false }: RowDetailProps): ReactNode {
   return (
-    <View style={styles.detail}>
+    <View style={[styles.detail, hasPriority && styles.priority]}>
       {icon && <Icon color="textSecondary" icon={icon} size={13} />}
       <Text color="textSecondary" numberOfLines={1} style={styles.label} variant="caption">
         {label}
@@ -20,5 +27,6 @@ export function RowDetail({ icon, label }: { icon?: LucideIcon; label: string })
 
 const styles = StyleSheet.create({
   detail: { alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
+  priority: { flexShrink: 0, maxWidth: '60%' },
   label: { flexShrink: 1 },
 });

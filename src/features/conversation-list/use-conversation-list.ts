@@ -18,7 +18,7 @@ interface ConversationList {
 
 export function useConversationList(filter: ConversationFilter): ConversationList {
   const { database } = useRuntime();
-  const { data, status, fetchNextPage, refetch } = useInfiniteQuery({
+  const { data, status, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
     queryKey: createQueryKey(['conversations'], 'conversationList', filter),
     queryFn: ({ pageParam }) => readConversationPage(database, filter, pageParam),
     initialPageParam: null as ConversationCursor | null,
@@ -28,8 +28,9 @@ export function useConversationList(filter: ConversationFilter): ConversationLis
   return {
     conversations: data ?? [],
     status,
-    // Cancelling a reload that a write started would keep the stale pages.
-    loadNextPage: () => void fetchNextPage({ cancelRefetch: false }),
+    loadNextPage() {
+      if (hasNextPage && !isFetching) void fetchNextPage();
+    },
     reloadPages: () => void refetch(),
   };
 }

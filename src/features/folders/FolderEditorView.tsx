@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     paddingStart: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
+  text: { alignItems: 'flex-start', flex: 1 },
 });

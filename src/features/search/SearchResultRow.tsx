@@ -1,7 +1,7 @@
 import FolderIcon from 'lucide-react-native/icons/folder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -27,6 +27,8 @@ export function SearchResultRow(props: SearchResultRowProps): ReactNode {
   const { result, phrases, today, onOpen } = props;
   const { message, folderName } = result;
   const isDeviceChat = result.scope === DEVICE_SCOPE;
+  // Larger text gets more lines, so that the match stays visible.
+  const snippetLineCount = Math.round(2 * useWindowDimensions().fontScale);
   return (
     <Touchable onPress={() => onOpen(result)} style={styles.row}>
       <View style={styles.line}>
@@ -38,13 +40,13 @@ export function SearchResultRow(props: SearchResultRowProps): ReactNode {
         </Text>
       </View>
       {message && (
-        <Text color="textSecondary" numberOfLines={2}>
+        <Text color="textSecondary" numberOfLines={snippetLineCount}>
           <HighlightedSegments segments={createSnippet(getPlainText(message), phrases)} />
         </Text>
       )}
       {(isDeviceChat || folderName !== null) && (
         <View style={[styles.line, styles.details]}>
-          {isDeviceChat && <RowDetail icon={Smartphone} label="On this device" />}
+          {isDeviceChat && <RowDetail hasPriority={folderName !== null} icon={Smartphone} label="On this device" />}
           {folderName !== null && <RowDetail icon={FolderIcon} label={folderName} />}
         </View>
       )}
@@ -55,11 +57,10 @@ export function SearchResultRow(props: SearchResultRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: {
     gap: spacing.xxs,
-    minHeight: 46,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
-  title: { flex: 1 },
+  title: { flexShrink: 1, marginEnd: 'auto' },
   details: { marginTop: spacing.xxs },
 });

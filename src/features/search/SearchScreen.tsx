@@ -3,8 +3,6 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { showFailure } from '@/components/ui/toast';
-import { selectBranchOfMessage } from '@/db/branch';
 import { searchConversations, type SearchCursor, type SearchResult } from '@/db/search';
 import { toFailure } from '@/domain/failure';
 import { useToday } from '@/features/conversation-list/use-today';
@@ -45,9 +43,12 @@ export function SearchScreen(): ReactNode {
   });
   const pages = search.data?.pages ?? [];
 
-  async function openResult({ conversationId, message }: SearchResult): Promise<void> {
+  function loadNextPage(): void {
+    if (search.hasNextPage && !search.isFetching) void search.fetchNextPage();
+  }
+
+  function openResult({ conversationId, message }: SearchResult): void {
     Keyboard.dismiss();
-    if (message) await selectBranchOfMessage(database, message.id);
     openChat(conversationId, message ? { messageId: message.id } : {});
   }
 
@@ -58,8 +59,8 @@ export function SearchScreen(): ReactNode {
       hasMoreResults={Boolean(pages.at(-1)?.nextCursor)}
       isSearching={query !== '' && search.isFetching}
       onCancel={goBack}
-      onEndReached={() => void search.fetchNextPage({ cancelRefetch: false })}
-      onOpen={(result) => void openResult(result).catch(showFailure)}
+      onEndReached={loadNextPage}
+      onOpen={openResult}
       onQueryChange={setFieldText}
       onRetry={() => void search.refetch()}
       query={fieldText}
