@@ -46,7 +46,9 @@ export function SearchResultRow(props: SearchResultRowProps): ReactNode {
       )}
       {(isDeviceChat || folderName !== null) && (
         <View style={[styles.line, styles.details]}>
-          {isDeviceChat && <RowDetail hasPriority={folderName !== null} icon={Smartphone} label="On this device" />}
+          {isDeviceChat && (
+            <RowDetail hasPriority={folderName !== null} icon={Smartphone} label="On this device" />
+          )}
           {folderName !== null && <RowDetail icon={FolderIcon} label={folderName} />}
         </View>
       )}
