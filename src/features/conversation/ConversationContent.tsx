@@ -7,7 +7,7 @@ import type { BranchRange } from '@/db/branch';
 import type { Conversation } from '@/domain/conversation';
 import type { BranchMessage } from '@/domain/message';
 import type { Scope } from '@/domain/scope';
-import type { ChatModel } from '@/features/model-picker/chat-model';
+import { type ChatModel, isOnDevice } from '@/features/model-picker/chat-model';
 import { ChatLeadingButton } from '@/features/navigation/ChatLeadingButton';
 import { useGoBack } from '@/features/navigation/use-go-back';
 import { useToolApproval } from '@/features/tool-approval/use-tool-approval';
@@ -59,7 +59,7 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
   useReplyAnnouncement(branch.messages?.at(-1));
 
   const usesServerModel = chat.model?.modelRef.kind === 'server';
-  const offlineModel = models.find(({ modelRef }) => modelRef.kind === 'local');
+  const offlineModel = models.find(isOnDevice);
   const chooseModel = (): void => void chat.chooseModel().catch(showFailure);
 
   const showLatest = (): void => {

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Logo } from '@/components/ui/logo';
 import { Text } from '@/components/ui/text';
-import type { ChatModel } from '@/features/model-picker/chat-model';
+import { type ChatModel, isOnDevice } from '@/features/model-picker/chat-model';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { MessageNote } from './messages/MessageNote';
@@ -25,7 +25,7 @@ interface NewChatViewProps {
 }
 
 function describeDestination(model: ChatModel): string {
-  return model.modelRef.kind === 'local'
+  return isOnDevice(model)
     ? 'Nothing you write leaves this device'
     : `Sent to ${model.provider} through your site`;
 }

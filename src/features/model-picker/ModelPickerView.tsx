@@ -16,11 +16,13 @@ import {
   type ChatModel,
   groupByProvider,
   hasCapabilities,
+  isOnDevice,
   type ModelCapability,
   searchModels,
 } from './chat-model';
 import { ModelRow } from './ModelRow';
 
+const MIN_MODEL_COUNT_FOR_SEARCH = 4;
 /** A shorter list fits on a phone's screen, where filter chips would only add noise. */
 const MIN_MODEL_COUNT_FOR_FILTERS = 9;
 
@@ -63,6 +65,9 @@ export function ModelPickerView(props: ModelPickerViewProps): ReactNode {
   const matches = searchModels(models, query).filter(
     (model) => filter === null || hasCapabilities(model, [filter]),
   );
+  // With no connection, the only usable models come first.
+  const usableFirst = props.isOnline ? [] : matches.filter(isOnDevice);
+  const groups = groupByProvider([...new Set([...usableFirst, ...matches])]);
 
   const searchControls = (
     <View style={styles.searchControls}>
@@ -90,7 +95,7 @@ export function ModelPickerView(props: ModelPickerViewProps): ReactNode {
 
   return (
     <SheetLayout
-      header={models.length > 1 && searchControls}
+      header={models.length >= MIN_MODEL_COUNT_FOR_SEARCH && searchControls}
       subtitle={props.subtitle}
       title={title}
     >
@@ -98,14 +103,14 @@ export function ModelPickerView(props: ModelPickerViewProps): ReactNode {
         onLayout={(event) => setMinListHeight(event.nativeEvent.layout.height)}
         style={[styles.list, (query !== '' || filter !== null) && { minHeight: minListHeight }]}
       >
-        {groupByProvider(matches).map((group) => (
+        {groups.map((group) => (
           <View aria-label={group.provider} key={group.provider} role="radiogroup">
             <Text color="textSecondary" role="heading" variant="captionStrong">
               {group.provider}
             </Text>
             {group.models.map((model) => (
               <ModelRow
-                isOffline={!props.isOnline && model.modelRef.kind === 'server'}
+                isOffline={!props.isOnline && !isOnDevice(model)}
                 isSelected={isSameModel(model.modelRef, selectedModelRef)}
                 key={model.modelRef.id}
                 model={model}

@@ -21,26 +21,45 @@ interface ModelRowProps {
 export function ModelRow({ model, isSelected, isOffline, onPress }: ModelRowProps): ReactNode {
   const capabilities = model.capabilities.map((capability) => CAPABILITY_LABELS[capability]);
   const details = isOffline ? ['Offline'] : capabilities.map(({ label }) => label);
-  return (
-    <Touchable
-      aria-checked={isSelected}
-      aria-label={[model.modelName, ...details].join(', ')}
-      isDisabled={isOffline}
-      onPress={onPress}
-      role="radio"
-      style={styles.row}
+  const rowProps = {
+    'aria-checked': isSelected,
+    'aria-label': [model.modelName, ...details].join(', '),
+    role: 'radio',
+    style: styles.row,
+  } as const;
+  const name = (
+    <Text
+      color={isOffline ? 'textSecondary' : 'textPrimary'}
+      numberOfLines={2}
+      style={styles.name}
+      variant={isSelected ? 'label' : 'message'}
     >
-      <Text numberOfLines={2} style={styles.name} variant={isSelected ? 'label' : 'message'}>
-        {model.modelName}
-      </Text>
-      {isOffline ? (
-        <Text variant="caption">Offline</Text>
-      ) : (
-        capabilities.map(({ icon, label }) => (
-          <Icon color="textSecondary" icon={icon} key={label} size={16} />
-        ))
-      )}
-      <View style={styles.check}>{isSelected && <Icon color="accent" icon={Check} />}</View>
+      {model.modelName}
+    </Text>
+  );
+  const check = (
+    <View style={styles.check}>{isSelected && <Icon color="accent" icon={Check} />}</View>
+  );
+
+  // A disabled `Touchable` would fade the label that says why it is disabled.
+  if (isOffline) {
+    return (
+      <View {...rowProps} accessible aria-disabled>
+        {name}
+        <Text color="textSecondary" variant="caption">
+          Offline
+        </Text>
+        {check}
+      </View>
+    );
+  }
+  return (
+    <Touchable {...rowProps} onPress={onPress}>
+      {name}
+      {capabilities.map(({ icon, label }) => (
+        <Icon color="textSecondary" icon={icon} key={label} size={16} />
+      ))}
+      {check}
     </Touchable>
   );
 }

@@ -56,6 +56,10 @@ export function hasCapabilities(model: ChatModel, capabilities: ModelCapability[
   return capabilities.every((capability) => model.capabilities.includes(capability));
 }
 
+export function isOnDevice(model: ChatModel): boolean {
+  return model.modelRef.kind === 'local';
+}
+
 export function toModelChoice({ modelRef, modelName }: ModelChoice): ModelChoice {
   return { modelRef, modelName };
 }
