@@ -11,7 +11,7 @@ import {
 } from './chat-actions';
 import { connectSite, expect, PROTOCOLS, test } from './fixtures';
 import { downloadLocalModel, LOCAL_MODEL_NAME } from './local-model';
-import { executeSql } from './preview-database';
+import { executeSql, seedDatabase } from './preview-database';
 
 const QUESTION = 'Name the winter menu';
 
@@ -133,8 +133,9 @@ test.describe('either protocol', () => {
     const banner = getButton(page, 'Model unavailable — pick another');
     await startNewChat(page);
     await askQuestion(page, QUESTION);
-    await executeSql(page, `UPDATE conversations SET model_ref = '{"kind":"server","id":"gone"}'`);
-    await page.reload();
+    await seedDatabase(page, () =>
+      executeSql(page, `UPDATE conversations SET model_ref = '{"kind":"server","id":"gone"}'`),
+    );
 
     await banner.click();
     await selectPickerModel(page, 'GPT-5');

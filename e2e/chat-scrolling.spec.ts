@@ -34,10 +34,10 @@ async function scrollUntilVisible(page: Page, text: string, distance: number): P
   }).toPass({ intervals: [0], timeout: 60_000 });
 }
 
-async function openLongChat(page: Page, messageCount: number, search = ''): Promise<void> {
+async function openLongChat(page: Page, messageCount: number, messageId?: string): Promise<void> {
   await askQuestion(page, FIRST_QUESTION);
   await appendMessages(page, messageCount);
-  await page.goto(page.url() + search);
+  if (messageId) await page.goto(`${page.url()}?messageId=${messageId}`);
 }
 
 test.beforeEach(async ({ page, sites }) => {
@@ -101,7 +101,7 @@ test('scrolling reaches both ends with at most 150 messages mounted', async ({ p
 });
 
 test('messageId opens the chat at a message 3,000 back', async ({ page }) => {
-  await openLongChat(page, 3100, '?messageId=seed-100');
+  await openLongChat(page, 3100, 'seed-100');
 
   await expect(getText(page, 'Message 100.')).toBeInViewport();
   await expect(page.getByTestId('message-highlight')).toBeInViewport();
@@ -109,8 +109,17 @@ test('messageId opens the chat at a message 3,000 back', async ({ page }) => {
   await expect(getText(page, 'Message 3100.')).toBeInViewport();
 });
 
+test('the list follows the reply to a tall message in a full page', async ({ page, sites }) => {
+  await openLongChat(page, 100);
+  sites.socket.model.queueReply(createParagraphs('Step', 40));
+
+  const reply = await askQuestion(page, 'One\nTwo\nThree\nFour\nFive\nSix');
+
+  await expect(getButton(reply, 'Regenerate')).toBeInViewport();
+});
+
 test('sending from far back shows the new turn', async ({ page }) => {
-  await openLongChat(page, 400, '?messageId=seed-100');
+  await openLongChat(page, 400, 'seed-100');
 
   const reply = await askQuestion(page, 'A new question');
 

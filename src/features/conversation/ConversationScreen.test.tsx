@@ -12,7 +12,6 @@ import * as questionModule from './messages/QuestionMessage';
 import * as replyModule from './messages/ReplyMessage';
 
 const CONVERSATION_ID = 'chat';
-const WAIT_OPTIONS = { timeout: 20_000 };
 
 let sites: FakeSites;
 let runtime: Runtime;
@@ -25,22 +24,18 @@ function typeMessage(text: string): void {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
 }
 
-function findText(text: string | RegExp): Promise<unknown> {
-  return screen.findByText(text, {}, WAIT_OPTIONS);
-}
-
 async function waitUntilIdle(): Promise<void> {
   await waitFor(() => {
     expect(screen.queryByRole('button', { name: 'Stop' })).toBeNull();
     expect(runtime.queryClient.isFetching()).toBe(0);
-  }, WAIT_OPTIONS);
+  });
 }
 
 async function askQuestion(question: string, reply: string): Promise<void> {
   sites.socket.model.queueReply(reply);
   typeMessage(question);
   pressButton('Send');
-  await findText(reply);
+  await screen.findByText(reply);
   await waitUntilIdle();
 }
 
@@ -49,14 +44,11 @@ beforeEach(async () => {
   const services = createTestServices();
   await (await createRuntime(services)).sites.connectSite(parseConnectionCode(sites.socket.code));
   runtime = await renderApp(`/chat/${CONVERSATION_ID}`, services);
-  await findText('What’s next for Harbor Bakery?');
+  await screen.findByText('What’s next for Harbor Bakery?');
   await waitUntilIdle();
 });
 
-afterEach(async () => {
-  screen.unmount();
-  await sites.close();
-});
+afterEach(() => sites.close());
 
 test('a new chat says where the text goes', () => {
   expect(screen.getByText('Sent to Anthropic through your site')).toBeOnTheScreen();
@@ -82,13 +74,13 @@ test('finished messages do not render during a stream and 100 keystrokes', async
   const releaseReply = sites.socket.model.queueHeldReply('Start', `${' word'.repeat(30)} end.`);
   typeMessage('Second question');
   pressButton('Send');
-  await findText('Start');
+  await screen.findByText('Start');
   questionSpy.mockClear();
   replySpy.mockClear();
 
   for (let length = 1; length <= 100; length++) typeMessage('a'.repeat(length));
   releaseReply();
-  await findText(/end\.$/);
+  await screen.findByText(/end\.$/);
   await waitUntilIdle();
 
   expect(questionSpy).not.toHaveBeenCalled();
@@ -105,7 +97,7 @@ test('reasoning is collapsed until it is pressed', async () => {
   sites.socket.model.queueReply({ type: 'reasoning', text: 'Some thought.' }, 'A reply.');
   typeMessage('A question');
   pressButton('Send');
-  await findText('A reply.');
+  await screen.findByText('A reply.');
   await waitUntilIdle();
   expect(screen.queryByText('Some thought.')).toBeNull();
 
@@ -132,7 +124,7 @@ test('a double tap on Regenerate makes one sibling', async () => {
   pressButton('Regenerate');
   pressButton('Regenerate');
 
-  await findText('2/2');
+  await screen.findByText('2/2');
   await waitUntilIdle();
   expect(sites.socket.model.prompts).toHaveLength(2);
 });
@@ -140,12 +132,12 @@ test('a double tap on Regenerate makes one sibling', async () => {
 test('cancelling a changed edit asks first', async () => {
   await askQuestion('A question', 'A reply.');
   pressButton('Edit');
-  await findText('Editing message');
+  await screen.findByText('Editing message');
   typeMessage('A careful rewrite');
 
   pressButton('Cancel editing');
 
-  await findText('Discard your edit?');
+  await screen.findByText('Discard your edit?');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('A careful rewrite');
   await act(async () => pressButton('Keep editing'));
 });

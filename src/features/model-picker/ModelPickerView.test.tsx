@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 
 import { LOCAL_MODEL, MANY_MODELS, MODELS } from '@dev/gallery/chat-fixtures';
@@ -27,10 +27,10 @@ test('a row names the model’s capabilities', () => {
   ).toBeOnTheScreen();
 });
 
-test('with no connection only an on-device model can be selected', () => {
+test('with no connection only an on-device model can be selected', async () => {
   const onSelect = renderPicker({ isOnline: false });
 
-  screen.getAllByRole('radio').forEach((row) => fireEvent.press(row));
+  for (const row of screen.getAllByRole('radio')) await userEvent.press(row);
 
   expect(onSelect.mock.calls).toEqual([[LOCAL_MODEL]]);
 });

@@ -1,6 +1,10 @@
 import { type ReactNode, type Ref, useDeferredValue, useImperativeHandle, useRef } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
-import { KeyboardChatScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardChatScrollView,
+  KeyboardGestureArea,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import type Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -69,36 +73,39 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
 
   return (
     <View style={styles.list}>
-      <KeyboardChatScrollView
-        {...scrollProps}
-        contentContainerStyle={styles.content}
-        keyboardDismissMode="interactive"
-        keyboardLiftBehavior="whenAtEnd"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={KEEP_VISIBLE_POSITION}
-        offset={bottomInset}
-        ref={scrollRef}
-        testID="message-list"
-      >
-        {renderedMessages.map((message) => (
-          <View
-            collapsable={false}
-            key={message.id}
-            onLayout={message.id === highlightedMessageId ? scrollToHighlight : undefined}
-          >
-            <MessageRow
-              environment={props.environment}
-              isHighlighted={message.id === highlightedMessageId}
-              isInLatestTurn={message.id === leaf?.id || message.id === leaf?.parentId}
-              message={message}
-              onExpand={stopFollowing}
-            />
-          </View>
-        ))}
-        {leaf?.role === 'user' && (
-          <UnansweredQuestion onAnswer={() => props.environment.onAction('regenerate', leaf)} />
-        )}
-      </KeyboardChatScrollView>
+      {/* Gives Android the drag that dismisses the keyboard, which iOS has built in. */}
+      <KeyboardGestureArea interpolator="ios" style={styles.list}>
+        <KeyboardChatScrollView
+          {...scrollProps}
+          contentContainerStyle={styles.content}
+          keyboardDismissMode="interactive"
+          keyboardLiftBehavior="whenAtEnd"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={KEEP_VISIBLE_POSITION}
+          offset={bottomInset}
+          ref={scrollRef}
+          testID="message-list"
+        >
+          {renderedMessages.map((message) => (
+            <View
+              collapsable={false}
+              key={message.id}
+              onLayout={message.id === highlightedMessageId ? scrollToHighlight : undefined}
+            >
+              <MessageRow
+                environment={props.environment}
+                isHighlighted={message.id === highlightedMessageId}
+                isInLatestTurn={message.id === leaf?.id || message.id === leaf?.parentId}
+                message={message}
+                onExpand={stopFollowing}
+              />
+            </View>
+          ))}
+          {leaf?.role === 'user' && (
+            <UnansweredQuestion onAnswer={() => props.environment.onAction('regenerate', leaf)} />
+          )}
+        </KeyboardChatScrollView>
+      </KeyboardGestureArea>
       <KeyboardStickyView offset={{ opened: bottomInset }} style={styles.jumpButton}>
         {(isAwayFromEnd || hasNewer) && <JumpToLatestButton onPress={props.onJumpToLatest} />}
       </KeyboardStickyView>

@@ -3,6 +3,8 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 import type { KeyboardChatScrollViewProps } from 'react-native-keyboard-controller';
 import type Animated from 'react-native-reanimated';
 
+import { useIsKeyboardMoving } from './use-is-keyboard-moving';
+
 /** The distance from the end, in points, that still counts as being at the end. */
 const END_TOLERANCE = 24;
 /** The distance from an edge, in viewport heights, at which the next page loads. */
@@ -30,6 +32,7 @@ export function useListScroll(options: ListScrollOptions): ListScroll {
   const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
   const isFollowing = useRef(options.startsAtEnd);
   const isDragging = useRef(false);
+  const lastScrollContentHeight = useRef(0);
   const metrics = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0, keyboardInset: 0 });
 
   const getDistanceToEnd = (): number => {
@@ -48,20 +51,25 @@ export function useListScroll(options: ListScrollOptions): ListScroll {
     updateIsAwayFromEnd();
   };
 
+  const isKeyboardMoving = useIsKeyboardMoving(handleResize);
+
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
     const offset = nativeEvent.contentOffset.y;
     const contentHeight = nativeEvent.contentSize.height;
+    const viewportHeight = nativeEvent.layoutMeasurement.height;
     const offsetChange = offset - metrics.current.offset;
-    // Content that shrinks also lowers the offset, without the user having scrolled.
-    const hasScrolledUp = offsetChange < 0 && contentHeight >= metrics.current.contentHeight;
-    metrics.current = { ...metrics.current, offset, contentHeight };
+    // The offset also drops when the keyboard closes and when content above the viewport shrinks.
+    const isLayoutStable = contentHeight === lastScrollContentHeight.current;
+    const isUserScroll = isDragging.current || (isLayoutStable && !isKeyboardMoving.current);
+    metrics.current = { ...metrics.current, offset, contentHeight, viewportHeight };
+    lastScrollContentHeight.current = contentHeight;
 
     if (getDistanceToEnd() <= END_TOLERANCE && !hasNewer) isFollowing.current = true;
-    else if (hasScrolledUp) isFollowing.current = false;
+    else if (offsetChange < 0 && isUserScroll) isFollowing.current = false;
     updateIsAwayFromEnd();
 
-    const loadDistance = PAGE_LOAD_DISTANCE * metrics.current.viewportHeight;
-    if (hasScrolledUp && offset < loadDistance) options.onNearStart();
+    const loadDistance = PAGE_LOAD_DISTANCE * viewportHeight;
+    if (offsetChange < 0 && offset < loadDistance) options.onNearStart();
     if (offsetChange > 0 && getDistanceToEnd() < loadDistance) options.onNearEnd();
   };
 
