@@ -83,6 +83,7 @@ test('a long chat opens at its end with one page', async ({ page }) => {
 
 test('an older page loads without moving the visible messages', async ({ page }) => {
   await openLongChat(page, 400);
+  await scrollUntilVisible(page, 'Message 384.', -150);
   await expect(getQuestions(page)).toHaveCount(25);
 
   await getText(page, 'Message 360.').evaluate((element) => element.scrollIntoView());

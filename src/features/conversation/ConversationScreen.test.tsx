@@ -1,13 +1,16 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { readDraftText } from '@/db/drafts';
 import { parseConnectionCode } from '@/domain/connection-code';
 import { createRuntime, type Runtime } from '@/runtime/create-runtime';
 import { type FakeSites, startFakeSites } from '@dev/sites/start-fake-sites';
-import { renderApp } from '@dev/testing/render-app';
+import { renderWithRuntime } from '@dev/testing/render-app';
 import { createTestServices } from '@dev/testing/test-services';
 
+import { ConversationScreen } from './ConversationScreen';
 import * as questionModule from './messages/QuestionMessage';
 import * as replyModule from './messages/ReplyMessage';
 
@@ -43,7 +46,10 @@ beforeEach(async () => {
   sites = await startFakeSites();
   const services = createTestServices();
   await (await createRuntime(services)).sites.connectSite(parseConnectionCode(sites.socket.code));
-  runtime = await renderApp(`/chat/${CONVERSATION_ID}`, services);
+  const routes = getMockContext({
+    index: () => <ConversationScreen conversationId={CONVERSATION_ID} />,
+  });
+  runtime = await renderWithRuntime(<ExpoRoot context={routes} location="/" />, services);
   await screen.findByText('What’s next for Harbor Bakery?');
   await waitUntilIdle();
 });

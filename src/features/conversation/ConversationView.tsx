@@ -7,6 +7,10 @@ import { Screen, useScreenInsets } from '@/components/ui/screen';
 import { useTheme } from '@/theme/theme';
 import { sizes, spacing } from '@/theme/tokens';
 
+import { EdgeFade } from './EdgeFade';
+
+const FADE_HEIGHT = spacing.md;
+
 interface ConversationViewProps {
   header: ReactNode;
   banner?: ReactNode;
@@ -23,7 +27,10 @@ export function ConversationView(props: ConversationViewProps): ReactNode {
     <Screen>
       {props.header}
       {props.banner}
-      <View style={styles.body}>{props.children}</View>
+      <View style={styles.body}>
+        {props.children}
+        <EdgeFade color="backgroundPrimary" edge="top" style={styles.topFade} />
+      </View>
       {/* The keyboard covers the bottom inset, so the composer rises by that much less. */}
       <KeyboardStickyView
         offset={{ opened: windowInsets.bottom }}
@@ -35,6 +42,7 @@ export function ConversationView(props: ConversationViewProps): ReactNode {
           },
         ]}
       >
+        <EdgeFade color="backgroundPrimary" edge="bottom" style={styles.bottomFade} />
         {props.composer}
       </KeyboardStickyView>
     </Screen>
@@ -43,6 +51,8 @@ export function ConversationView(props: ConversationViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   body: { flex: 1 },
+  topFade: { height: FADE_HEIGHT, left: 0, right: 0, top: 0 },
+  bottomFade: { height: FADE_HEIGHT, left: 0, right: 0, top: -FADE_HEIGHT },
   composer: {
     alignSelf: 'center',
     maxHeight: '45%',

@@ -63,7 +63,7 @@ export function NewChatView({ siteLabel, model, ...props }: NewChatViewProps): R
             <Button icon={Download} label="Get a model" onPress={props.onGetModels} />
           </EmptyState>
         )}
-        {props.suggestions}
+        <View style={styles.suggestions}>{props.suggestions}</View>
       </ScrollView>
     </Animated.View>
   );
@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xl,
   },
+  suggestions: { paddingHorizontal: spacing.lg + spacing.xs },
   title: { marginTop: spacing.md },
 });

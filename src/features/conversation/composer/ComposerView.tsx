@@ -9,6 +9,7 @@ import { findQuestionFailure } from '@/domain/question';
 import { createStylesHook, useTheme } from '@/theme/theme';
 import { radii, sizes, spacing, typography } from '@/theme/tokens';
 
+import { EdgeFade } from '../EdgeFade';
 import { StopButton } from './StopButton';
 
 const MAX_LINE_COUNT = 6;
@@ -69,14 +70,17 @@ export function ComposerView({ inputRef, ...props }: ComposerViewProps): ReactNo
         {props.onAddPhotos && (
           <IconButton icon={Plus} iconSize={22} label="Add photos" onPress={props.onAddPhotos} />
         )}
-        <ScrollView
-          contentContainerStyle={styles.chips}
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-        >
-          {props.chips}
-        </ScrollView>
+        <View style={styles.chipArea}>
+          <ScrollView
+            contentContainerStyle={styles.chips}
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+          >
+            {props.chips}
+          </ScrollView>
+          <EdgeFade color="backgroundElevated" edge="right" style={styles.chipFade} />
+        </View>
         {props.onStop ? (
           <StopButton onPress={props.onStop} />
         ) : (
@@ -124,5 +128,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  chips: { alignItems: 'center', gap: 6, paddingEnd: spacing.sm },
+  chipArea: { flex: 1 },
+  chips: { alignItems: 'center', gap: 6, paddingEnd: spacing.xl },
+  chipFade: { bottom: 0, right: 0, top: 0, width: spacing.xl },
 }));

@@ -72,8 +72,8 @@ export function MessageActions({ message, onAction }: MessageActionsProps): Reac
     return (
       <View style={[styles.row, styles.questionRow]}>
         {siblingSwitcher}
-        {renderButton('edit', 'Edit', Pencil)}
         {branchButton}
+        {renderButton('edit', 'Edit', Pencil)}
         {copyButton}
       </View>
     );

@@ -46,14 +46,6 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
   const scrollRef = useRef<Animated.ScrollView>(null);
   const hasScrolledToHighlight = useRef(false);
   const startsAtEnd = !messages.some(({ id }) => id === highlightedMessageId);
-  const { scrollProps, isAwayFromEnd, followEnd, stopFollowing } = useListScroll({
-    scrollRef,
-    startsAtEnd,
-    hasNewer,
-    onNearStart,
-    onNearEnd,
-  });
-  useImperativeHandle(ref, () => ({ followEnd, stopFollowing }));
 
   // Older messages render in the background: all but the last few on opening, then each new page.
   const firstRenderedId = useDeferredValue(
@@ -63,6 +55,16 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
   const firstRenderedIndex = messages.findIndex(({ id }) => id === firstRenderedId);
   const renderedMessages = messages.slice(Math.max(firstRenderedIndex, 0));
   const leaf = hasNewer ? undefined : messages.at(-1);
+
+  const { scrollProps, isAwayFromEnd, followEnd, stopFollowing } = useListScroll({
+    scrollRef,
+    startsAtEnd,
+    hasOlder: Boolean(renderedMessages[0]?.parentId),
+    hasNewer,
+    onNearStart,
+    onNearEnd,
+  });
+  useImperativeHandle(ref, () => ({ followEnd, stopFollowing }));
 
   const scrollToHighlight = (event: LayoutChangeEvent): void => {
     if (hasScrolledToHighlight.current) return;
@@ -115,6 +117,6 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: { paddingBottom: spacing.md },
+  content: { paddingBottom: spacing.md, paddingTop: spacing.xs },
   jumpButton: { alignSelf: 'center', bottom: spacing.sm, position: 'absolute' },
 });

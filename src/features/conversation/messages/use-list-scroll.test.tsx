@@ -43,7 +43,7 @@ beforeEach(() => {
   const scrollRef = { current: { scrollToEnd } as unknown as Animated.ScrollView };
   const callbacks = { onNearStart: jest.fn(), onNearEnd: jest.fn() };
   hook = renderHook(() =>
-    useListScroll({ scrollRef, startsAtEnd: true, hasNewer: false, ...callbacks }),
+    useListScroll({ scrollRef, startsAtEnd: true, hasOlder: false, hasNewer: false, ...callbacks }),
   ).result;
   scrollTo(END_OFFSET);
   scrollToEnd.mockClear();

@@ -7,12 +7,13 @@ import { useIsKeyboardMoving } from './use-is-keyboard-moving';
 
 /** The distance from the end, in points, that still counts as being at the end. */
 const END_TOLERANCE = 24;
-/** The distance from an edge, in viewport heights, at which the next page loads. */
-const PAGE_LOAD_DISTANCE = 2;
+/** The distance from an edge, in points, at which the next page loads. */
+const PAGE_LOAD_DISTANCE = 1200;
 
 interface ListScrollOptions {
   scrollRef: RefObject<Animated.ScrollView | null>;
   startsAtEnd: boolean;
+  hasOlder: boolean;
   /** The loaded messages stop short of the leaf, so their end is not the end of the chat. */
   hasNewer: boolean;
   onNearStart: () => void;
@@ -68,9 +69,11 @@ export function useListScroll(options: ListScrollOptions): ListScroll {
     else if (offsetChange < 0 && isUserScroll) isFollowing.current = false;
     updateIsAwayFromEnd();
 
-    const loadDistance = PAGE_LOAD_DISTANCE * viewportHeight;
-    if (offsetChange < 0 && offset < loadDistance) options.onNearStart();
-    if (offsetChange > 0 && getDistanceToEnd() < loadDistance) options.onNearEnd();
+    if (isFollowing.current) return;
+    if (offset < PAGE_LOAD_DISTANCE) options.onNearStart();
+    else if (getDistanceToEnd() < PAGE_LOAD_DISTANCE) options.onNearEnd();
+    // At the very top, a page that is prepended has no stable position to be anchored to.
+    if (offset <= 0 && options.hasOlder) scrollRef.current?.scrollTo({ y: 1, animated: false });
   };
 
   // Memoized by hand: the rows must not re-render, with or without React Compiler.
