@@ -1,20 +1,6 @@
+import type { Extension } from '@/domain/extension';
+import type { ServerModel } from '@/domain/model';
 import type { Post } from '@/domain/post';
-
-export interface SeedModel {
-  id: string;
-  provider: string;
-  name: string;
-  supportsImages: boolean;
-  supportsVision: boolean;
-  supportsTools: boolean;
-}
-
-export interface SeedExtension {
-  id: string;
-  type: 'knowledgeBase' | 'mcpServer' | 'function';
-  name: string;
-  description: string;
-}
 
 export interface SiteSeed {
   name: string;
@@ -22,8 +8,8 @@ export interface SiteSeed {
   town: string;
   /** Newest first. */
   posts: Pick<Post, 'id' | 'title' | 'status' | 'excerpt' | 'content'>[];
-  models: SeedModel[];
-  extensions: SeedExtension[];
+  models: ServerModel[];
+  extensions: Pick<Extension, 'id' | 'type' | 'name' | 'description'>[];
 }
 
 const TEXT_ONLY = { supportsImages: false, supportsVision: false, supportsTools: false };

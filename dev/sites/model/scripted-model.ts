@@ -11,7 +11,7 @@ const SLOW_WORD_DELAY_MS = 250;
 const IMAGE_DELAY_IN_WORDS = 80;
 
 /** What a fake site turns into its protocol's frames. */
-export type ModelEvent =
+type ModelEvent =
   | { type: 'text' | 'reasoning'; text: string }
   | { type: 'image'; url: string }
   /**

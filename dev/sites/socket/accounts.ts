@@ -1,4 +1,4 @@
-export interface Account {
+interface Account {
   name: string;
   role: string;
 }

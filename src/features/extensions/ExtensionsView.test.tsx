@@ -1,9 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { renderWithRuntime } from '@dev/testing/render-app';
-
 import type { SiteTool } from '@/domain/tool-call';
+import { renderWithRuntime } from '@dev/testing/render-app';
 
 import { ExtensionsView, type ExtensionsViewProps } from './ExtensionsView';
 

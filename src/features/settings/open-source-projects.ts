@@ -25,7 +25,6 @@ const ROWS: ProjectRow[] = [
   ['Keyboard Controller', 'MIT', 'kirillzyusko/react-native-keyboard-controller', /-controller$/],
   ['llama.rn and llama.cpp', 'MIT', 'mybigday/llama.rn', /^llama\.rn$/],
   ['Lucide', 'ISC', 'lucide-icons/lucide', /^lucide-/],
-  ['Markdown Display', 'MIT', 'iamacup/react-native-markdown-display', /-markdown-display$/],
   ['markdown-it', 'MIT', 'markdown-it/markdown-it', /^markdown-it$/],
   ['React', 'MIT', 'facebook/react', /^react(-dom)?$/],
   ['React Native', 'MIT', 'react/react-native', /^react-native$/],
