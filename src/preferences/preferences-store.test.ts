@@ -4,8 +4,8 @@ import { DEFAULT_PREFERENCES } from '@/domain/preferences';
 import { DEVICE_SCOPE } from '@/domain/scope';
 import { createSiteRegistry } from '@/site/site-registry';
 import { type FakeSites, startFakeSites } from '@dev/sites/start-fake-sites';
+import { waitUntil } from '@dev/testing/generation/test-app';
 import { PROTOCOLS } from '@dev/testing/sites/contract-fixture';
-import { waitUntil } from '@dev/testing/sites/wait-until';
 import { createTestServices } from '@dev/testing/test-services';
 
 import { createPreferencesStore } from './preferences-store';

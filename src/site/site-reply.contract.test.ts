@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
+import { waitUntil } from '@dev/testing/generation/test-app';
 import { PROTOCOLS, setUpConnectedSite } from '@dev/testing/sites/contract-fixture';
 import { createChunkingProxy, setUpLoopbackServers } from '@dev/testing/sites/loopback-server';
 import { createMessage } from '@dev/testing/sites/record-reply';
-import { waitUntil } from '@dev/testing/sites/wait-until';
 
 const MULTI_BYTE_TEXT = 'Café 請求書 🥐👩‍🍳 مرحبا\n\ndata: {"x"}';
 

@@ -1,7 +1,7 @@
 import { callTool } from '@dev/sites/model/reply-step';
+import { waitUntil } from '@dev/testing/generation/test-app';
 import { PROTOCOLS, setUpConnectedSite } from '@dev/testing/sites/contract-fixture';
 import { catchFailure, type RecordedReply } from '@dev/testing/sites/record-reply';
-import { waitUntil } from '@dev/testing/sites/wait-until';
 
 import type { ToolDecision } from './site-client';
 

@@ -3,10 +3,10 @@ import { createServer } from 'node:http';
 import { HARBOR_BAKERY } from '@dev/sites/content/seeds';
 import { callTool } from '@dev/sites/model/reply-step';
 import { startSocketSite } from '@dev/sites/socket/start-socket-site';
+import { waitUntil } from '@dev/testing/generation/test-app';
 import { setUpConnectedSite } from '@dev/testing/sites/contract-fixture';
 import { setUpLoopbackServers } from '@dev/testing/sites/loopback-server';
 import { catchFailure, createMessage } from '@dev/testing/sites/record-reply';
-import { waitUntil } from '@dev/testing/sites/wait-until';
 
 const STATUS = {
   cmsVersion: '6.8',

@@ -3,13 +3,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { Server, type Socket } from 'socket.io';
 
+import { waitUntil } from '@dev/testing/generation/test-app';
 import { setUpLoopbackServers } from '@dev/testing/sites/loopback-server';
 import {
   type RecordedReply,
   recordReply,
   type ReplyOptions,
 } from '@dev/testing/sites/record-reply';
-import { waitUntil } from '@dev/testing/sites/wait-until';
 import { createTestServices } from '@dev/testing/test-services';
 
 import type { ToolDecision } from '../site-client';
