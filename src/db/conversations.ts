@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, or } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Conversation, ConversationSettings } from '@/domain/conversation';
 import { createBranchTitle } from '@/domain/conversation-title';
@@ -104,21 +104,29 @@ export function branchConversation(
   });
 }
 
+async function deleteMatchingConversations(session: Session, condition: SQL): Promise<void> {
+  const ids = session.select({ id: conversations.id }).from(conversations).where(condition);
+  await session.delete(drafts).where(inArray(drafts.key, ids));
+  // The cascade would delete these one statement each, and FTS5 rewrites its tombstones after every
+  // statement, which is quadratic.
+  await session.run(sql`
+    delete from search_entries
+    where conversation_sequence in (select sequence from conversations where ${condition})`);
+  await session.delete(conversations).where(condition);
+}
+
 /** Deletes a conversation with its messages and its draft. */
 export function deleteConversationRows(database: Database, id: string): Promise<void> {
-  return database.write(['conversations', 'messages', 'drafts'], async (session) => {
-    await session.delete(drafts).where(eq(drafts.key, id));
-    await session.delete(conversations).where(eq(conversations.id, id));
-  });
+  return database.write(['conversations', 'messages', 'drafts'], (session) =>
+    deleteMatchingConversations(session, eq(conversations.id, id)),
+  );
 }
 
 /** Deletes every conversation, message, draft and folder of a scope. */
 export function deleteScopeRows(database: Database, scope: Scope): Promise<void> {
   return database.write(['conversations', 'messages', 'drafts', 'folders'], async (session) => {
-    const isInScope = eq(conversations.scope, scope);
-    const ids = session.select({ id: conversations.id }).from(conversations).where(isInScope);
-    await session.delete(drafts).where(or(eq(drafts.key, scope), inArray(drafts.key, ids)));
-    await session.delete(conversations).where(isInScope);
+    await deleteMatchingConversations(session, eq(conversations.scope, scope));
+    await session.delete(drafts).where(eq(drafts.key, scope));
     await session.delete(folders).where(eq(folders.scope, scope));
   });
 }
