@@ -2,6 +2,7 @@ import { readDraftText, saveDraftText } from '@/db/drafts';
 import type { BranchMessage } from '@/domain/message';
 import { launchManualApp, type ManualApp, TEXT_MODEL } from '@dev/testing/generation/manual-app';
 import { CHAT_ID, listTexts, SITE_ID } from '@dev/testing/generation/seed-data';
+import { waitUntil } from '@dev/testing/generation/test-app';
 
 import { applyEndedReply } from './apply-ended-reply';
 
@@ -61,6 +62,25 @@ describe('on a full disk', () => {
     await app.sendText('Hello');
 
     expect(await app.readBranch()).toHaveLength(2);
+  });
+
+  test('a call whose result cannot be stored ends the reply and stops showing as running', async () => {
+    await app.sendText('Hello');
+    const { onEvent } = await app.site.takeReply();
+    onEvent({
+      type: 'toolStarted',
+      request: { callId: '1', tool: 'read', args: {}, mutating: false },
+    });
+    await waitUntil(async () => (await app.readLeaf()).toolCalls[0]);
+    app.driver.shouldFailWrite = () => true;
+
+    const outcome = { status: 'done', result: 'OK', isPartial: false, undoRef: null } as const;
+    onEvent({ type: 'toolResult', callId: '1', outcome });
+
+    expect(await readShownLeaf()).toMatchObject({
+      state: 'error',
+      toolCalls: [{ status: 'failed' }],
+    });
   });
 
   describe('a reply that could not be stored', () => {
