@@ -5,19 +5,11 @@ import { DEVICE_SCOPE, type Scope } from './scope';
 
 type PrivacyFlag = Pick<Message, 'isLocalOnly'>;
 
+function isModelAllowed(scope: Scope, source: PrivacyFlag | null, modelRef: ModelRef): boolean {
+  return modelRef.kind === 'local' || (scope !== DEVICE_SCOPE && !source?.isLocalOnly);
+}
+
 /** `source` is the message that the turn edits or regenerates, and null for a new question. */
-export function requiresLocalModel(scope: Scope, source: PrivacyFlag | null): boolean {
-  return scope === DEVICE_SCOPE || source?.isLocalOnly === true;
-}
-
-export function isModelAllowed(
-  scope: Scope,
-  source: PrivacyFlag | null,
-  modelRef: ModelRef,
-): boolean {
-  return modelRef.kind === 'local' || !requiresLocalModel(scope, source);
-}
-
 export function assertModelAllowed(
   scope: Scope,
   source: PrivacyFlag | null,

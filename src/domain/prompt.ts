@@ -5,8 +5,8 @@ import type { Scope } from './scope';
 
 /** These limits keep the cost of a send independent of the conversation's length. */
 export const MAX_PROMPT_MESSAGE_COUNT = 100;
-export const MAX_PROMPT_TEXT_LENGTH = 200_000;
-export const MAX_PROMPT_PHOTO_COUNT = 8;
+const MAX_PROMPT_TEXT_LENGTH = 200_000;
+const MAX_PROMPT_PHOTO_COUNT = 8;
 
 const GENERATED_IMAGE_TEXT = '[Generated image]';
 

@@ -29,7 +29,7 @@ function assertValidQuestion({ text, attachmentIds }: QuestionInput): void {
 export async function createGenerationManager(
   services: GenerationServices,
 ): Promise<GenerationManager> {
-  const { database, files, createId } = services;
+  const { database, files, network, createId } = services;
   const publisher = createLiveReplyPublisher();
   const endWriter = createReplyEndWriter(database);
   /** Orders starts, stops and deletions, so that a stop never overtakes the send before it. */
@@ -107,6 +107,12 @@ export async function createGenerationManager(
   }
 
   await recoverFromLastLaunch(services, endWriter);
+
+  // AI Engine holds no connection while a call waits, so its client cannot notice this drop.
+  network.subscribe(({ isOnline }) => {
+    if (isOnline) return;
+    runningReplies.forEach((reply) => reply.toolCalls.rejectAwaitingCalls('disconnected'));
+  });
 
   return {
     liveReplies: publisher.store,

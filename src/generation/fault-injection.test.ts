@@ -112,7 +112,8 @@ async function expectRetryToFinish(app: ConnectedApp, photo: Attachment): Promis
   } else {
     await sendTurn(app, photo);
   }
-  expect((await app.readLeaf()).state).toBe('done');
+  const { state, failure } = await app.readLeaf();
+  expect({ state, failure }).toEqual({ state: 'done', failure: null });
   expect(app.site.model.prompts.at(-1)?.photoCount).toBe(1);
 }
 

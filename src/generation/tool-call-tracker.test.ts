@@ -132,7 +132,8 @@ test.each([
   ['leftChat', () => closeChat()],
   ['stopped', () => void app.generation.stopReply(CHAT_ID)],
   ['disconnected', () => reply.failReply(DROP)],
-])('an awaiting call is rejected as %s', async (rejectionReason, interrupt) => {
+  ['disconnected', () => app.services.network.setState({ isOnline: false })],
+])('an awaiting call is rejected as %s (case %#)', async (rejectionReason, interrupt) => {
   const { id, decision } = await requestCall();
 
   interrupt();

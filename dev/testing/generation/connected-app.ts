@@ -1,3 +1,5 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
 import { openDatabase } from '@/db/database';
 import { readCatalog } from '@/db/site-catalog';
 import { parseConnectionCode } from '@/domain/connection-code';
@@ -58,6 +60,10 @@ async function connectApp(site: FakeSite): Promise<ConnectedApp> {
       // The read waits for a transaction in progress, which would otherwise stay open.
       await app.database.read(async () => app.driver.endProcess());
       site.dropConnections();
+      // A new process has no pooled connections. Two immediates span one poll phase of the event
+      // loop, in which Node's fetch discards those that were just closed.
+      await waitForImmediate();
+      await waitForImmediate();
       return launchApp();
     }
     return { ...app, site, scope, serverModel, relaunch };

@@ -70,7 +70,7 @@ const CATALOG: StoredCatalog = {
 };
 
 /** A request that stays open until the test ends it. It ignores its abort signal. */
-export type ManualReply<Request, Listener> = Listener & {
+type ManualReply<Request, Listener> = Listener & {
   request: Request;
   emitText(text: string): void;
   finishReply(): void;
