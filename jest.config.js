@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = [
-  '@shopify/flash-list',
+  'llama.rn',
   'refractor',
   'hastscript',
   'hast-util-parse-selector',

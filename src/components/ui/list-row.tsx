@@ -37,21 +37,23 @@ export function ListRow(props: ListRowProps): ReactNode {
       {icon && (
         <Icon color={isDisabled ? 'iconDisabled' : (color ?? 'textSecondary')} icon={icon} />
       )}
-      <View style={styles.text}>
-        <Text color={isDisabled ? 'textSecondary' : color} numberOfLines={2} variant="label">
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text color="textSecondary" variant="caption">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text color={isDisabled ? 'textSecondary' : color} numberOfLines={2} variant="label">
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text color="textSecondary" variant="caption">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="textSecondary" numberOfLines={1}>
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="textSecondary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {props.trailing}
       {isSelected && <Icon color="accent" icon={Check} />}
       {props.hasChevron && <Icon color="textSecondary" icon={ChevronRight} size={16} />}
@@ -87,6 +89,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  text: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '45%' },
+  // A value that does not fit beside the title moves below it.
+  body: {
+    alignItems: 'center',
+    columnGap: spacing.md,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  text: { flexShrink: 1, gap: spacing.xxs, maxWidth: '100%' },
 });

@@ -18,7 +18,6 @@ const ROWS: ProjectRow[] = [
   ['Drizzle ORM', 'Apache-2.0', 'drizzle-team/drizzle-orm', /^drizzle-orm$/],
   ['eventsource-parser', 'MIT', 'rexxars/eventsource-parser', /^eventsource-parser$/],
   ['Expo', 'MIT', 'expo/expo', /^(expo$|expo-|@expo\/)/],
-  ['FlashList', 'MIT', 'Shopify/flash-list', /\/flash-list$/],
   ['Geist', 'OFL-1.1', 'vercel/geist-font', /\/geist/],
   ['Gesture Handler', 'MIT', 'software-mansion/react-native-gesture-handler', /-gesture-handler$/],
   ['jsdiff', 'BSD-3-Clause', 'kpdecker/jsdiff', /^diff$/],
