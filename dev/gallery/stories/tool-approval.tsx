@@ -107,7 +107,10 @@ export const stories: Stories = {
   }),
   'hidden-characters': createStory(
     'wp_create_post',
-    { post_title: 'Invoice \u202Efdp.exe', post_content: '<script>alert(1)</script>\u200B' },
+    {
+      post_title: 'Invoice \u202Efdp.exe',
+      post_content: '<!-- note --><script>alert(1)</script>\u200B',
+    },
     { snapshot: NO_POST },
   ),
   'right-to-left': createStory(

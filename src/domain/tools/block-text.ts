@@ -34,3 +34,15 @@ function collectText(value: JsonValue | undefined): string[] {
 export function extractBlockText(blocks: JsonValue | undefined): string {
   return extractMarkupText(collectText(decodeJson(blocks)).join('\n'));
 }
+
+/**
+ * Removes the markup that only divides content: paragraph tags, and block delimiters that have no
+ * attributes. Links, images, scripts and block settings stay.
+ */
+export function removeStructuralMarkup(markup: string): string {
+  return markup
+    .replace(/<!-- \/?wp:[a-z-]+ -->\n?|<p>/g, '')
+    .replace(/<\/p>/g, '\n\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+}

@@ -25,7 +25,7 @@ test('lists only the fields that differ, with content last', () => {
   expect(listChanges('wp_update_post', { fields })).toEqual([
     ['Status', 'Draft', 'Published'],
     ['Slug', 'winter-menu', 'soup'],
-    ['Content', POST.content, 'Soup'],
+    ['Content', 'Rye and rye.', 'Soup'],
   ]);
 });
 
@@ -84,4 +84,18 @@ test('shows the replacements of a block edit', () => {
   const operations = [{ op: 'update', path: '0', search: 'Rye', replace: 'Spelt' }];
 
   expect(listChanges('wp_edit_blocks', { operations })).toEqual([['Block 0', 'Rye', 'Spelt']]);
+});
+
+test('keeps markup that carries content or settings', () => {
+  const content = '<!-- wp:block {"ref":5} /--><a href="https://shop.example">Rye</a>';
+
+  expect(listChanges('wp_update_post', { post_content: content })).toEqual([
+    ['Content', 'Rye and rye.', content],
+  ]);
+});
+
+test('shows structural markup when nothing else changes', () => {
+  expect(listChanges('wp_update_post', { post_content: 'Rye and rye.' })).toEqual([
+    ['Content', POST.content, 'Rye and rye.'],
+  ]);
 });

@@ -1,6 +1,6 @@
 import type { JsonObject } from '../json';
 import type { Post } from '../post';
-import { extractBlockText, extractMarkupText } from './block-text';
+import { extractBlockText, extractMarkupText, removeStructuralMarkup } from './block-text';
 import { readFlag, readObject, readObjects, readText } from './json-values';
 import { type PostOperation, readPostOperation, type ToolInvocation } from './post-operation';
 import { formatStatus, readKey } from './post-status';
@@ -127,11 +127,20 @@ function listChanges(invocation: ToolInvocation, post: Post | null): PostCompari
   return { changes: [], note: post && NO_PREVIEW_NOTE };
 }
 
+/** Keeps the markup when it is all that differs. */
+function simplifyProse(change: FieldChange): FieldChange {
+  if (!change.isProse) return change;
+  const before = change.before && removeStructuralMarkup(change.before);
+  const after = removeStructuralMarkup(change.after);
+  return before === after ? change : { ...change, before, after };
+}
+
 /** The fields that a call changes, short ones first. `post` is null when it is new or unread. */
 export function comparePost(invocation: ToolInvocation, post: Post | null): PostComparison {
   const { changes, note } = listChanges(invocation, post);
   const effectiveChanges = changes
     .filter(({ before, after }) => before !== after)
+    .map(simplifyProse)
     .sort((first, second) => Number(first.isProse) - Number(second.isProse));
   const hasNoEffect = changes.length > 0 && effectiveChanges.length === 0;
   return {

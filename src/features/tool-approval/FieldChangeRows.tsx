@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { escapeHiddenCharacters } from '@/domain/tools/visible-text';
 import type { DiffSpan } from '@/domain/tools/word-diff';
+import { LITERAL_GLYPHS } from '@/features/tool-calls/JsonRows';
 import { createTint } from '@/theme/colors';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
@@ -106,7 +107,7 @@ const useStyles = createStylesHook((colors) => ({
   chunk: { paddingHorizontal: 14 },
   lastChunk: { paddingBottom: spacing.md },
   chunkLabel: { paddingBottom: spacing.xs, paddingTop: spacing.md },
-  prose: { lineHeight: 22 },
+  prose: { ...LITERAL_GLYPHS, lineHeight: 22 },
   unchanged: { color: colors.textPrimary },
   omitted: { color: colors.textSecondary },
   removed: {

@@ -52,7 +52,7 @@ export function ToolDetailsView({
 }: ToolDetailsViewProps): ReactNode {
   const state = describeCallState(call, describeAction(call, { title: subjectTitle }));
   const { color, icon } = PHASE_APPEARANCES[state.phase];
-  const hasResult = call.status === 'done' || call.status === 'failed';
+  const hasResult = call.status === 'done' || call.result !== null;
 
   const notice = outcomeCheck?.isInconclusive ? NO_RECORD_NOTICE : outcomeCheck?.failure;
   const noticeRows = notice
@@ -65,7 +65,10 @@ export function ToolDetailsView({
         />,
       ]
     : [];
-  const argumentRows = createJsonRows({ name: 'arguments', title: call.tool, value: call.args });
+  // Some sites never report a read's arguments, and `{}` would claim that it had none.
+  const hasArguments = call.mutating || Object.keys(call.args).length > 0;
+  const value = hasArguments ? call.args : 'No arguments were reported.';
+  const argumentRows = createJsonRows({ name: 'arguments', title: call.tool, value });
   const resultRows = hasResult
     ? createJsonRows({
         name: 'result',
