@@ -118,6 +118,15 @@ for (const protocol of PROTOCOLS) {
       expect(sites[protocol].content.changes).toEqual([]);
     });
 
+    test('going offline rejects the call', async ({ context, page, sites }) => {
+      await requestChange(page, sites[protocol]);
+
+      await context.setOffline(true);
+
+      await expect(getToolRow(page, 'Rejected. The connection dropped')).toBeVisible();
+      expect(sites[protocol].content.changes).toEqual([]);
+    });
+
     test('a relaunch rejects the call', async ({ page, sites }) => {
       await requestChange(page, sites[protocol]);
 

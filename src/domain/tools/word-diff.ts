@@ -98,8 +98,11 @@ export function omitUnchangedText(spans: DiffSpan[]): DiffSpan[] {
   return spans.flatMap((span, index): DiffSpan[] => {
     if (span.type !== 'unchanged' || span.text.length <= CONTEXT_LENGTH * 3) return [span];
 
-    const head = span.text.slice(0, CONTEXT_LENGTH).replace(/\s+\S*$|[\uD800-\uDBFF]$/, '');
-    const tail = span.text.slice(-CONTEXT_LENGTH).replace(/^\S*\s+|^[\uDC00-\uDFFF]/, '');
+    // Each cut is at a paragraph's edge if one is in range, or else between words.
+    const head = span.text.slice(0, CONTEXT_LENGTH).replace(/\n.*$|\s+\S*$|[\uD800-\uDBFF]$/s, '');
+    const tail = span.text
+      .slice(-CONTEXT_LENGTH)
+      .replace(/^.*\n(?=.)|^\S*\s+|^[\uDC00-\uDFFF]/s, '');
     const [isFirst, isLast] = [index === 0, index === spans.length - 1];
     return [
       ...(isFirst ? [] : [{ ...span, text: `${head} ` }]),

@@ -18,7 +18,7 @@ const PLOT_HEIGHT = 88;
 /** Keeps the day of a zero value visible. */
 const MIN_BAR_HEIGHT = 2;
 /** What fits a 360 pt screen at the default text size with a label for every bar. */
-const MAX_LABELLED_BAR_COUNT = 7;
+const MAX_LABELLED_BAR_COUNT = 8;
 const MAX_LABELLED_VALUE = 99_999;
 
 export function SeriesChart({ series }: { series: DatedSeries }): ReactNode {
