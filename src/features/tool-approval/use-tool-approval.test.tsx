@@ -185,3 +185,13 @@ test('200 KB of arguments mount only their first rows', async () => {
 
   expect(screen.getAllByText(/(rye ){100}/).length).toBeLessThan(30);
 });
+
+test('Show all reveals the end of a long comparison', async () => {
+  const content = `${'Rye bread. '.repeat(100)}Closing line.`;
+  await requestApproval('wp_update_post', { ID: DRAFT_ID, post_content: content });
+  expect(screen.queryByLabelText(/Closing line/)).toBeNull();
+
+  fireEvent.press(getButton('Show all'));
+
+  expect(await screen.findByLabelText(/Closing line/)).toBeOnTheScreen();
+});

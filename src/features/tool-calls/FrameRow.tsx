@@ -4,13 +4,10 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 
-export interface FramePosition {
+interface FrameRowProps {
   isFirst?: boolean;
   isLast?: boolean;
   hasSeparator?: boolean;
-}
-
-interface FrameRowProps extends FramePosition {
   isCode?: boolean;
   children: ReactNode;
 }
