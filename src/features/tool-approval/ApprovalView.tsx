@@ -1,6 +1,6 @@
 import Globe from 'lucide-react-native/icons/globe';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -39,7 +39,11 @@ export function ApprovalView(props: ApprovalViewProps): ReactNode {
   const title = `${describeAction(call, snapshot?.post ?? {}).imperative}?`;
   const notices = listApprovalNotices(call, snapshot, revision > 0);
   const comparisonRows = useComparisonRows(call, snapshot);
-  const argumentRows = createJsonRows({ name: 'arguments', title: call.tool, value: call.args });
+  // React Compiler leaves this call uncached, and every button state would format 200 KB again.
+  const argumentRows = useMemo(
+    () => createJsonRows({ name: 'arguments', title: call.tool, value: call.args }),
+    [call],
+  );
 
   const announcement =
     snapshot &&
