@@ -34,7 +34,7 @@ export const QUESTION_TOO_LONG: Failure = {
 export const REPLY_TOO_LONG: Failure = {
   kind: 'tooLarge',
   title: 'The reply reached the model’s length limit',
-  detail: 'Ask it to continue, or ask for a shorter answer.',
+  detail: 'Ask for a shorter answer, or ask for one part at a time.',
 };
 
 export const MOVED_TO_BACKGROUND: Failure = {

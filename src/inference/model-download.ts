@@ -161,7 +161,7 @@ export class ModelDownload {
 
     this.transfer = transfer;
     const isComplete = await transfer.completion.catch(async (error: unknown) => {
-      if (this.interruption) return false;
+      if (this.interruption || lengthError) return false;
       const failure = await diagnoseTransferError(files, { url, path, error, progress });
       // Some Android vendors cut the connections of an app in the background.
       if (failure.kind === 'unreachable' && appVisibility.getState().isInBackground) {

@@ -7,7 +7,7 @@ import { type CompletionOutcome, streamCompletion } from './completion';
 import { EMPTY_REPLY, QUESTION_TOO_LONG, REPLY_TOO_LONG } from './inference-failures';
 import type { LlamaContext } from './llama-context';
 import type { LocalPromptMessage, LocalReplyRequest } from './local-reply';
-import { alternateRoles, toChatMessage, trimToContext } from './prompt';
+import { alternateRoles, hasContent, toChatMessage, trimToContext } from './prompt';
 
 /** Calls `operation` with the URIs of reduced copies, which are deleted when it settles. */
 export type WithScaledPhotos = <Result>(
@@ -41,7 +41,7 @@ export class ModelSession {
   /** Any rejection other than a `FailureError` is a native error, after which it must be released. */
   async generateReply(request: LocalReplyRequest, listener: ReplyListener): Promise<void> {
     const { signal, onEvent } = listener;
-    const history = alternateRoles(request.messages);
+    const history = request.messages.filter(hasContent);
     const cachedStartIndex = this.findCachedStartIndex(request.conversationId, history);
     this.cachedTurn = null;
     const candidates = history.slice(cachedStartIndex ?? 0);
@@ -98,11 +98,12 @@ export class ModelSession {
     prompt: LocalPromptMessage[],
     listener: ReplyListener,
   ): Promise<CompletionOutcome> {
-    const uris = prompt.flatMap(({ photoUris }) => photoUris);
+    const turns = alternateRoles(prompt);
+    const uris = turns.flatMap(({ photoUris }) => photoUris);
     return this.dependencies.withScaledPhotos(uris, async (scaledUris) => {
       if (listener.signal.aborted) return { text: '', overflow: null };
       const remainingUris = [...scaledUris];
-      const messages = prompt.map((message) =>
+      const messages = turns.map((message) =>
         toChatMessage({ ...message, photoUris: remainingUris.splice(0, message.photoUris.length) }),
       );
       const isReasoningEnabled = findCatalogEntry(this.model.id)?.isReasoningEnabled ?? false;

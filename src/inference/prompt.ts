@@ -23,15 +23,16 @@ const MAX_CHARACTERS_PER_TOKEN = 16;
 const MEDIA_MARKER = '<__media__>';
 const ESCAPED_MEDIA_MARKER = '< __media__ >';
 
-/**
- * Gemma's template rejects roles that do not alternate, starting with the user. Empty messages are
- * dropped, and consecutive ones of one role are merged under the first id.
- */
+/** A reply that was stopped before its first token has no content. */
+export function hasContent({ text, photoUris }: LocalPromptMessage): boolean {
+  return text.trim() !== '' || photoUris.length > 0;
+}
+
+/** Gemma's template needs roles that alternate, starting with the user, so runs are merged. */
 export function alternateRoles(messages: LocalPromptMessage[]): LocalPromptMessage[] {
   const result: LocalPromptMessage[] = [];
   for (const message of messages) {
     const previous = result.at(-1);
-    if (message.text.trim() === '' && message.photoUris.length === 0) continue;
     if (previous?.role === message.role) {
       result[result.length - 1] = {
         ...previous,
@@ -74,7 +75,9 @@ export async function trimToContext(
     const share = tokenCount / contextLength;
     if (distance === 0 && share > MAX_QUESTION_SHARE) throw new FailureError(QUESTION_TOO_LONG);
     if (share > MAX_PROMPT_SHARE) return messages.slice(trimmedStartIndex);
-    if (share <= TRIMMED_PROMPT_SHARE && message.role === 'user') {
+    // The turn before the question is kept whenever it fits, since questions often refer to it.
+    const isPreviousTurn = trimmedStartIndex === lastIndex;
+    if (message.role === 'user' && (isPreviousTurn || share <= TRIMMED_PROMPT_SHARE)) {
       trimmedStartIndex = lastIndex - distance;
     }
   }
