@@ -78,8 +78,8 @@ export class InferenceEngine {
   async unload(modelId: string): Promise<void> {
     this.replies.forEach((reply) => reply.modelId === modelId && reply.interrupt(MODEL_DELETED));
     if (this.modelToRestore?.id === modelId) this.modelToRestore = null;
-    // Another model's reply can hold the mutex for minutes, and has released this one already.
-    if (this.session && this.session.model.id !== modelId) return;
+    // Another model's reply can hold the mutex for minutes, and releases this one by itself.
+    if (this.replies.size > 0) return;
     await this.mutex.runExclusive(async () => {
       if (this.session?.model.id === modelId) await this.releaseSession();
     });
