@@ -30,7 +30,9 @@ async function setAddress(page: Page, address: string): Promise<void> {
 }
 
 async function readPercentage(page: Page): Promise<number> {
-  return Number(await page.getByRole('progressbar', { name: /download$/ }).getAttribute('aria-valuenow'));
+  return Number(
+    await page.getByRole('progressbar', { name: /download$/ }).getAttribute('aria-valuenow'),
+  );
 }
 
 test('acceptance 4: with no site and the network off, a reply streams with zero requests', async ({

@@ -79,12 +79,15 @@ test.each<[string, Buffer, Partial<PickedFile>, RegExp]>([
   ['a part of a split model', WEIGHTS, { name: 'q-00001-of-00002.gguf' }, /split/],
   ['a file larger than the free storage', WEIGHTS, { byteCount: 60e9 }, /Free up 8 GB/],
   ['a file that cannot be copied', WEIGHTS, { save: () => Promise.reject(new Error()) }, /Copying/],
-])('%s is refused with the reason, and leaves nothing', async (_name, content, overrides, reason) => {
-  await expect(importFile(content, overrides)).rejects.toMatchObject({
-    failure: { detail: expect.stringMatching(reason) },
-  });
+])(
+  '%s is refused with the reason, and leaves nothing',
+  async (_name, content, overrides, reason) => {
+    await expect(importFile(content, overrides)).rejects.toMatchObject({
+      failure: { detail: expect.stringMatching(reason) },
+    });
 
-  expect(await listReadyLocalModels(harness.database)).toEqual([]);
-  expect(await harness.files.getSize('models')).toBeNull();
-  expect(pickedFile?.discard).toHaveBeenCalled();
-});
+    expect(await listReadyLocalModels(harness.database)).toEqual([]);
+    expect(await harness.files.getSize('models')).toBeNull();
+    expect(pickedFile?.discard).toHaveBeenCalled();
+  },
+);

@@ -93,7 +93,9 @@ describe('prompt', () => {
   });
 
   test('a long previous turn is kept when older ones are trimmed', async () => {
-    const prompt = await answer(createMessages('x'.repeat(500), 'ok', 'Write', 'y'.repeat(1400), 'Why?'));
+    const prompt = await answer(
+      createMessages('x'.repeat(500), 'ok', 'Write', 'y'.repeat(1400), 'Why?'),
+    );
 
     expect(prompt).toHaveLength(3);
   });

@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { type DownloadProgress, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
@@ -15,9 +14,9 @@ interface NativeTask {
 const URL = 'https://models.example/a/model.gguf';
 const PATH = 'models/a/model.gguf.part';
 
-/** The package's own JavaScript runs; only its native class is replaced. */
-const { prototype } = requireNativeModule<{ FileSystemDownloadTask: { prototype: NativeTask } }>(
-  'FileSystem',
+/** The package's own JavaScript runs; only the native class, which it ships a mock of, is replaced. */
+const { prototype } = jest.requireActual<{ FileSystemDownloadTask: { prototype: NativeTask } }>(
+  '../../node_modules/expo-file-system/mocks/FileSystem',
 ).FileSystemDownloadTask;
 
 const destination = new File(Paths.document, PATH);

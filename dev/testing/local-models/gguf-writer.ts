@@ -50,7 +50,11 @@ export function encodeGguf(metadata: MetadataEntry[], tensors: Tensor[]): Buffer
     const length = shape.reduce((product, size) => product * size);
     const weights = Float32Array.from({ length }, (_, index) => getWeight(index));
     const block = padToAlignment(Buffer.from(weights.buffer));
-    header.push(encodeValue('string', name), encodeUint32(shape.length), ...shape.map(encodeUint64));
+    header.push(
+      encodeValue('string', name),
+      encodeUint32(shape.length),
+      ...shape.map(encodeUint64),
+    );
     header.push(encodeUint32(FLOAT32_TENSOR_TYPE), encodeUint64(dataOffset));
     data.push(block);
     dataOffset += block.length;

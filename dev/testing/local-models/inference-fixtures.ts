@@ -94,7 +94,9 @@ export function startReply(
   };
 }
 
-export async function completeReply(...args: Parameters<typeof startReply>): Promise<RecordedReply> {
+export async function completeReply(
+  ...args: Parameters<typeof startReply>
+): Promise<RecordedReply> {
   const reply = startReply(...args);
   await reply.completion;
   return reply;

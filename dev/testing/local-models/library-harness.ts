@@ -46,7 +46,11 @@ export async function createLibraryHarness(
     network: createStore(() => ({ isOnline: true, isCellular: false })),
     createId: randomUUID,
     localModels: {
-      runner: createTestRunner({ files, appVisibility, loadContext: new ManualLlama().loadContext }),
+      runner: createTestRunner({
+        files,
+        appVisibility,
+        loadContext: new ManualLlama().loadContext,
+      }),
       pickModelFile: async () => null,
       builtInDownloadAddress: null,
       reportedRamMb: null,

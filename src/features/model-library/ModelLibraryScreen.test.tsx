@@ -7,7 +7,6 @@ import { renderApp } from '@dev/testing/render-app';
 import { createTestServices } from '@dev/testing/test-services';
 
 const NAME = 'LFM2.5 VL 450M';
-const WAIT_OPTIONS = { timeout: 30_000 };
 
 function createServices(builtInDownloadAddress?: string | null): AppServices {
   const files = createNodeFileStorage();
@@ -16,7 +15,7 @@ function createServices(builtInDownloadAddress?: string | null): AppServices {
 }
 
 function findButton(name: string) {
-  return screen.findByRole('button', { name }, WAIT_OPTIONS);
+  return screen.findByRole('button', { name });
 }
 
 async function pressButton(name: string): Promise<void> {
@@ -42,6 +41,7 @@ test('a model that needs more memory asks before it downloads', async () => {
   await pressButton('Download Gemma 4 E2B');
 
   expect(await screen.findByText('Gemma 4 E2B may not run here')).toBeVisible();
+  await pressButton('Cancel');
   expect(download).not.toHaveBeenCalled();
 });
 

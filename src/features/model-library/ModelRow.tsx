@@ -132,7 +132,12 @@ export function ModelRow({ model, progress, device, actions }: ModelRowProps): R
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm, paddingEnd: 10, paddingStart: 14, paddingVertical: spacing.md },
+  row: {
+    gap: spacing.sm,
+    paddingEnd: spacing.md,
+    paddingStart: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   main: { alignItems: 'center', flexDirection: 'row' },
   summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: spacing.md },
   flexible: { flex: 1 },

@@ -108,7 +108,7 @@ export function NextStepCard({ step, actions }: NextStepCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 14, padding: 14 },
+  content: { gap: spacing.lg, padding: spacing.lg },
   message: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, gap: spacing.xxs },
   buttons: { gap: spacing.sm },

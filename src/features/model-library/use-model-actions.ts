@@ -35,6 +35,8 @@ export function useModelActions(): ModelActions {
     if (needsRamWarning && !(await confirmLowRam(model))) return;
     if (services.network.getState().isCellular && !(await confirmMobileData(model))) return;
     await modelLibrary.startDownload(model.id);
+    // The row moves to the top of the list, which may be out of view.
+    if (model.state === 'notDownloaded') showToast('Download started');
   }
 
   async function cancelDownload(model: LocalModel): Promise<void> {
