@@ -171,6 +171,11 @@ function checkAndroidPrivacy(): void {
   );
   checkEqual('Android cleartext hosts', findAll(network, />([^<]+)<\/domain>/g), LOOPBACK_HOSTS);
   checkContains(
+    'Android compiles llama.rn from source, with the logging patch',
+    readProjectFile('android/gradle.properties'),
+    'rnllamaBuildFromSource=true',
+  );
+  checkContains(
     'Android update service is off',
     manifest,
     'updates.ENABLED" android:value="false"',

@@ -1,14 +1,13 @@
-/** The subset of llama.rn that the app uses. Its Node counterpart, llama.node, has it too. */
+// The subset of llama.rn that the app uses. Its Node counterpart, llama.node, has it too.
 
-export type ChatPart =
-  { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
+type ChatPart = { type: 'text'; text: string } | { type: 'image_url'; image_url: { url: string } };
 
 export interface ChatMessage {
   role: 'user' | 'assistant';
   content: string | ChatPart[];
 }
 
-export interface ContextParams {
+interface ContextParams {
   model: string;
   n_ctx: number;
   n_batch: number;

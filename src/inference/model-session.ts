@@ -10,7 +10,7 @@ import type { LocalPromptMessage, LocalReplyRequest } from './local-reply';
 import { alternateRoles, hasContent, toChatMessage, trimToContext } from './prompt';
 
 /** Calls `operation` with the URIs of reduced copies, which are deleted when it settles. */
-export type WithScaledPhotos = <Result>(
+type WithScaledPhotos = <Result>(
   uris: string[],
   operation: (scaledUris: string[]) => Promise<Result>,
 ) => Promise<Result>;

@@ -1,4 +1,4 @@
-import { loadModel, toggleNativeLog } from '@fugood/llama.node';
+import { renameSync } from 'node:fs';
 
 import type { LocalModel } from '@/domain/local-model';
 import {
@@ -11,8 +11,13 @@ import {
   TEXT_MODEL_ID,
   VISION_MODEL_ID,
 } from '@dev/testing/local-models/inference-fixtures';
+import { loadModel, toggleNativeLog } from '@dev/testing/local-models/llama-node';
 import { createTinyModel } from '@dev/testing/local-models/tiny-model';
-import { createNodeFileStorage, writeTemporaryFile } from '@dev/testing/node-file-storage';
+import {
+  createNodeFileStorage,
+  createTemporaryDirectory,
+  writeTemporaryFile,
+} from '@dev/testing/node-file-storage';
 
 import { QUESTION_TOO_LONG, REPLY_TOO_LONG } from './inference-failures';
 import type { LlamaContext, LoadLlamaContext } from './llama-context';
@@ -158,6 +163,19 @@ test('another conversation with the same prompt starts from an empty cache', asy
   await completeReply(runner, model, messages, 'second');
 
   expect(results[1]?.processedTokenCount).toBe(results[0]?.processedTokenCount);
+});
+
+test('a model still loads after the document directory has moved', async () => {
+  const rootDirectory = createTemporaryDirectory();
+  await installModel(createNodeFileStorage(rootDirectory), TEXT_MODEL_ID);
+
+  renameSync(rootDirectory, `${rootDirectory}-moved`);
+  runner = createTestRunner({
+    files: createNodeFileStorage(`${rootDirectory}-moved`),
+    loadContext,
+  });
+
+  expect((await completeReply(runner, model)).getText()).toMatch(WORDS_PATTERN);
 });
 
 test('reasoning is separated from the answer', async () => {

@@ -11,7 +11,13 @@ export function formatRam(model: LocalModel): string {
 }
 
 export function describeRequirements(model: LocalModel): string {
-  return `${FAMILY_LABELS[model.family]} · ${formatMegabytes(model.sizeMb)} · ${formatRam(model)} RAM`;
+  const parts = [
+    FAMILY_LABELS[model.family],
+    formatMegabytes(model.sizeMb),
+    `${formatRam(model)} RAM`,
+  ];
+  // A line may break between the parts, but not between a number and its unit.
+  return parts.map((part) => part.replaceAll(' ', '\u00a0')).join(' · ');
 }
 
 export function describeCapabilities({ projectorFileName, license }: LocalModel): string {
