@@ -119,6 +119,14 @@ test('cancelling asks first and returns the model to the available ones', async 
   await expect(getButton(page, 'Download Qwen3.5 2B')).toBeVisible();
 });
 
+test('Settings counts a downloaded model in the storage use', async ({ page }) => {
+  await downloadLocalModel(page);
+
+  await page.goto('/settings');
+
+  await expect(page.getByText(/Models\s332\sMB/)).toBeVisible();
+});
+
 test('deleting asks first and names what is lost', async ({ page }) => {
   await downloadLocalModel(page);
 

@@ -2,14 +2,22 @@ import { delMany, entries, set } from 'idb-keyval';
 
 import type { FileStorage } from '@/platform/file-storage';
 
+import { MAX_PLACEHOLDER_BYTE_COUNT, readSimulatedSize } from './local-models/placeholder-file';
+
 const FREE_BYTE_COUNT = 24_000_000_000;
 
 export async function readBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-function sumSizes(blobs: Blob[]): number {
-  return blobs.reduce((total, blob) => total + blob.size, 0);
+/** A model's placeholder counts as the file that it stands for. */
+async function measureBlob(blob: Blob): Promise<number> {
+  return readSimulatedSize(await blob.slice(0, MAX_PLACEHOLDER_BYTE_COUNT).text()) ?? blob.size;
+}
+
+async function sumSizes(blobs: Blob[]): Promise<number> {
+  const sizes = await Promise.all(blobs.map(measureBlob));
+  return sizes.reduce((total, size) => total + size, 0);
 }
 
 /** Keeps files in IndexedDB, and hands them out as object URLs. */
@@ -58,7 +66,7 @@ export async function openBrowserFileStorage(): Promise<FileStorage> {
       return `${URL.createObjectURL(file)}#${encodeURIComponent(fileName)}`;
     },
 
-    getCacheSize: async () => sumSizes(cachedFiles),
+    getCacheSize: async () => cachedFiles.reduce((total, file) => total + file.size, 0),
     clearCache: async () => void cachedFiles.splice(0),
     getFreeByteCount: async () => FREE_BYTE_COUNT,
   };

@@ -1,5 +1,7 @@
 import type { FileStorage } from '@/platform/file-storage';
 
+export const MAX_PLACEHOLDER_BYTE_COUNT = 512;
+
 const STRING_TYPE = 8;
 const SIZE_KEY = 'general.simulated_size';
 const SIZE_PATTERN = /general\.simulated_size\D+(\d{12})/;
@@ -24,6 +26,12 @@ export async function writeTextFile(files: FileStorage, path: string, text: stri
   await files.importFile(await files.writeCacheFile(path.replaceAll('/', '-'), text), path);
 }
 
+/** The size that `text` stands for, or null when it is not a placeholder. */
+export function readSimulatedSize(text: string): number | null {
+  const digits = SIZE_PATTERN.exec(text)?.[1];
+  return digits ? Number(digits) : null;
+}
+
 /** Reports the size that a placeholder stands for instead of its own. */
 export function withSimulatedSizes(files: FileStorage): FileStorage {
   return {
@@ -31,8 +39,8 @@ export function withSimulatedSizes(files: FileStorage): FileStorage {
     async getSize(path) {
       const byteCount = await files.getSize(path);
       if (byteCount === null || !path.includes('.gguf')) return byteCount;
-      const prefix = await files.readPrefix(files.resolveUri(path), byteCount);
-      return Number(SIZE_PATTERN.exec(String.fromCharCode(...prefix))?.[1] ?? byteCount);
+      const prefix = await files.readPrefix(files.resolveUri(path), MAX_PLACEHOLDER_BYTE_COUNT);
+      return readSimulatedSize(String.fromCharCode(...prefix)) ?? byteCount;
     },
   };
 }
