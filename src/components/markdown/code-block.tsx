@@ -70,7 +70,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: {
     alignItems: 'center',
-    backgroundColor: colors.backgroundControl,
+    backgroundColor: colors.backgroundSubtle,
     flexDirection: 'row',
     paddingLeft: spacing.md,
   },

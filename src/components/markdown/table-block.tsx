@@ -87,7 +87,7 @@ const useStyles = createStylesHook((colors) => ({
     overflow: 'hidden',
   },
   table: { flexGrow: 1 },
-  headerRow: { backgroundColor: colors.backgroundControl, flexDirection: 'row' },
+  headerRow: { backgroundColor: colors.backgroundSubtle, flexDirection: 'row' },
   bodyRow: { borderTopColor: colors.separator, borderTopWidth: 1, flexDirection: 'row' },
   headerCell: { ...typography.captionStrong, ...CELL_PADDING, color: colors.textSecondary },
   bodyCell: { ...typography.row, ...CELL_PADDING, color: colors.textPrimary },

@@ -41,7 +41,7 @@ const useStyles = createStylesHook((colors) => ({
   paragraph: { ...typography.message, color: colors.textPrimary },
   heading: { ...typography.message, color: colors.textPrimary, fontFamily: fonts.semibold },
   heading1: typography.heading,
-  heading2: typography.heading,
+  heading2: typography.subheading,
   heading3: typography.header,
   sectionStart: { marginTop: spacing.sm },
   rightToLeft: { textAlign: 'right', writingDirection: 'rtl' },

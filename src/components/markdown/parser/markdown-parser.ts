@@ -40,11 +40,21 @@ export function createMarkdownParser(): (text: string, isStreaming: boolean) => 
 
   return function parseMarkdown(text, isStreaming) {
     if (text.slice(0, checkpoint.text.length) !== checkpoint.text) checkpoint = INITIAL_CHECKPOINT;
-    if (isStreaming) checkpoint = advanceCheckpoint(checkpoint, text, blocks);
-    const parseTail = isStreaming ? parseStreamingTail : parseFinalTail;
-    blocks = replaceEqualDeep(blocks, parseTail(checkpoint, text));
+    if (isStreaming) {
+      checkpoint = advanceCheckpoint(checkpoint, text, blocks);
+      blocks = reuseShownNodes(blocks, parseStreamingTail(checkpoint, text), checkpoint);
+    } else {
+      blocks = replaceEqualDeep(blocks, parseFinalTail(checkpoint, text));
+    }
     return blocks;
   };
+}
+
+/** Gives equal nodes their shown identity. Only blocks from the checkpoint's last one can differ. */
+function reuseShownNodes(shownBlocks: Block[], blocks: Block[], checkpoint: Checkpoint): Block[] {
+  const startIndex = Math.max(checkpoint.blocks.length - 1, 0);
+  const tailBlocks = replaceEqualDeep(shownBlocks.slice(startIndex), blocks.slice(startIndex));
+  return blocks.slice(0, startIndex).concat(tailBlocks);
 }
 
 function advanceCheckpoint(checkpoint: Checkpoint, text: string, shownBlocks: Block[]): Checkpoint {
@@ -60,7 +70,7 @@ function advanceCheckpoint(checkpoint: Checkpoint, text: string, shownBlocks: Bl
   const blocks = appendBlocks(checkpoint, readBlocks(tokens.slice(0, tokenCount), env));
   return {
     text: completeText,
-    blocks: replaceEqualDeep(shownBlocks, blocks),
+    blocks: reuseShownNodes(shownBlocks, blocks, checkpoint),
     pendingSource,
     isInsideBlock,
     references: env.references,

@@ -2,6 +2,8 @@ import type { Span, TableColumn } from './nodes';
 
 // React Native has no table layout. Every row gives its cells the same estimated widths instead.
 const CHARACTER_WIDTH = 8;
+/** For bold text and inline code. */
+const WIDE_CHARACTER_WIDTH = 9;
 const CELL_PADDING = 26;
 /** Widths grow in steps, because each change renders every row again. */
 const WIDTH_STEP = 16;
@@ -12,20 +14,22 @@ const WRAPPED_LINE_COUNT = 4;
 const MAX_MIN_WIDTH = 256;
 const MAX_PREFERRED_WIDTH = 480;
 
-/** CJK, Hangul and full-width forms take two columns; capitals and wide letters take 1.3. */
+/** CJK, Hangul and full-width forms count as 2 characters; capitals and digits as 1.3. */
 const FULL_WIDTH_CHARACTERS = /[\u2e80-\ud7af\uf900-\ufaff\uff00-\uff60]/g;
-const WIDE_CHARACTERS = /[A-Z0mw%@]/g;
+const WIDE_CHARACTERS = /[A-Z\dmw%@]/g;
 
 export function measureCell(spans: Span[], alignment: TableColumn['alignment']): TableColumn {
   const text = spans.map((span) => span.text).join('');
   const longestWord = text
     .split(' ')
     .reduce((longest, word) => (word.length > longest.length ? word : longest));
-  const lineWidth = estimateWidth(text);
+  const hasWideFont = spans.some((span) => span.isBold || span.isCode);
+  const characterWidth = hasWideFont ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH;
+  const lineWidth = estimateWidth(text, characterWidth);
   const wrappedWidth = Math.max(
     WRAPPED_WIDTH,
     lineWidth / WRAPPED_LINE_COUNT,
-    estimateWidth(longestWord),
+    estimateWidth(longestWord, characterWidth),
   );
   return {
     alignment,
@@ -43,10 +47,10 @@ export function widenColumn(column: TableColumn, other: TableColumn = column): T
   };
 }
 
-function estimateWidth(text: string): number {
+function estimateWidth(text: string, characterWidth: number): number {
   const fullWidthCount = text.match(FULL_WIDTH_CHARACTERS)?.length ?? 0;
   const wideCount = text.match(WIDE_CHARACTERS)?.length ?? 0;
-  return (text.length + fullWidthCount + wideCount * 0.3) * CHARACTER_WIDTH + CELL_PADDING;
+  return (text.length + fullWidthCount + wideCount * 0.3) * characterWidth + CELL_PADDING;
 }
 
 function roundWidth(width: number): number {
