@@ -4,6 +4,7 @@ import {
   getComposer,
   getModelButton,
   getReplies,
+  pickModel,
   selectPickerModel,
   sendMessage,
   startNewChat,
@@ -127,6 +128,19 @@ test.describe('either protocol', () => {
 
     await expect(getReplies(page)).toContainText(`2/2${LOCAL_MODEL_NAME}`);
     await expect(page.getByText('Stays on this device')).toBeVisible();
+  });
+
+  test('regenerating an on-device turn offers only on-device models', async ({ page }) => {
+    await downloadLocalModel(page);
+    await page.goto('/');
+    await startNewChat(page);
+    await pickModel(page, LOCAL_MODEL_NAME);
+    await askQuestion(page, QUESTION);
+    await pickModel(page, 'GPT-5');
+
+    await getButton(page, 'Regenerate').click();
+
+    await expect(page.getByRole('radio')).toHaveText([LOCAL_MODEL_NAME]);
   });
 
   test('a chat whose model is gone shows the banner until another is picked', async ({ page }) => {

@@ -122,3 +122,46 @@ for (const protocol of PROTOCOLS) {
     });
   });
 }
+
+test.describe('either protocol', () => {
+  test.beforeEach(async ({ page, sites }) => {
+    await connectSite(page, sites.socket.code);
+    await startNewChat(page);
+    await askQuestion(page, QUESTION);
+  });
+
+  test('a chat that was branched at a question offers to answer it', async ({ page, sites }) => {
+    sites.socket.model.queueReply('A new direction.');
+    await getButton(getQuestions(page), 'Branch').click();
+
+    await getButton(page, 'Get a reply').click();
+
+    await expect(getReplies(page)).toContainText('A new direction.');
+  });
+
+  test('Delete in the header menu returns to the list', async ({ page }) => {
+    await getButton(page, 'Chat options').click();
+    await getButton(page, 'Delete').click();
+
+    await page
+      .getByRole('dialog')
+      .filter({ hasText: 'Cancel' })
+      .getByRole('button', { name: /^Delete/ })
+      .click();
+
+    await expect(page.getByText('No conversations yet')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
+
+  test('rotating to a tablet’s width keeps the draft and the stream', async ({ page, sites }) => {
+    const releaseReply = sites.socket.model.queueHeldReply('First part', ' and the rest.');
+    await sendMessage(page, 'A second question');
+    await getComposer(page).fill('Half a thought');
+
+    await page.setViewportSize({ width: 1180, height: 820 });
+    releaseReply();
+
+    await expect(await waitForReply(page)).toContainText('First part and the rest.');
+    await expect(getComposer(page)).toHaveValue('Half a thought');
+  });
+});

@@ -56,7 +56,7 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
   const edit = useMessageEdit();
   const showMenu = useConversationMenu(conversation, chat, useGoBack());
   useToolApproval(conversationId, scope);
-  useReplyAnnouncement(branch.messages?.at(-1));
+  useReplyAnnouncement(conversationId);
 
   const usesServerModel = chat.model?.modelRef.kind === 'server';
   const offlineModel = models.find(isOnDevice);

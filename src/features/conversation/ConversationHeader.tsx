@@ -40,8 +40,13 @@ export function ConversationHeader(props: ConversationHeaderProps): ReactNode {
       </Text>
       <View style={styles.model}>
         <Text {...textProps} color="textSecondary" style={styles.modelName} variant="caption">
-          {modelLabel}
+          {modelName}
         </Text>
+        {props.isOffline && (
+          <Text {...textProps} color="textSecondary" style={styles.status} variant="caption">
+            · Offline
+          </Text>
+        )}
         <Icon color="textSecondary" icon={ChevronDown} size={14} />
       </View>
     </Touchable>
@@ -67,4 +72,5 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%' },
   model: { alignItems: 'center', flexDirection: 'row', gap: spacing.xxs, maxWidth: '100%' },
   modelName: { flexShrink: 1 },
+  status: { flexShrink: 0, marginStart: spacing.xxs },
 });

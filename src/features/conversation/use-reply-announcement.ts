@@ -1,26 +1,28 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { isUnfinished, type Message } from '@/domain/message';
+import type { EndedReply } from '@/generation/generation-manager';
 import { playHaptic } from '@/platform/haptics';
+import { useRuntime } from '@/runtime/runtime-context';
 
-function describeOutcome(reply: Message): string {
+function describeOutcome(reply: EndedReply): string {
   if (reply.failure) return `${reply.failure.title}. ${reply.failure.detail}`;
   return reply.state === 'stopped' ? 'Reply stopped' : 'Reply finished';
 }
 
-/** Announces the end of a reply that the user watched being written. */
-export function useReplyAnnouncement(lastMessage: Message | undefined): void {
+/** Announces each reply that ends while its chat is on screen. */
+export function useReplyAnnouncement(conversationId: string): void {
+  const { endedReplies } = useRuntime().generation;
   const isFocused = useIsFocused();
-  const unfinishedReplyId = useRef<string | null>(null);
 
   useEffect(() => {
-    if (!lastMessage) return;
-    const hasJustEnded = lastMessage.id === unfinishedReplyId.current && !isUnfinished(lastMessage);
-    unfinishedReplyId.current = isUnfinished(lastMessage) ? lastMessage.id : null;
-    if (!hasJustEnded || !isFocused) return;
-    AccessibilityInfo.announceForAccessibility(describeOutcome(lastMessage));
-    if (lastMessage.state === 'error') playHaptic('warning');
-  }, [lastMessage, isFocused]);
+    if (!isFocused) return;
+    return endedReplies.subscribe((replies, previousReplies) => {
+      const reply = replies[conversationId];
+      if (!reply || reply.messageId === previousReplies[conversationId]?.messageId) return;
+      AccessibilityInfo.announceForAccessibility(describeOutcome(reply));
+      if (reply.failure) playHaptic('warning');
+    });
+  }, [endedReplies, conversationId, isFocused]);
 }

@@ -5,7 +5,7 @@ import {
   KeyboardGestureArea,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import type Animated from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BranchMessage } from '@/domain/message';
@@ -20,6 +20,8 @@ import { useListScroll } from './use-list-scroll';
 const FIRST_PAINT_MESSAGE_COUNT = 8;
 /** Leaves the end of the previous message in view, for context. */
 const HIGHLIGHT_TOP_MARGIN = 96;
+/** Hides the first frames, in which the list has not yet scrolled to its position. */
+const FADE_IN = FadeIn.duration(150);
 const KEEP_VISIBLE_POSITION = { minIndexForVisible: 0 };
 
 export interface MessageListHandle {
@@ -74,7 +76,7 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
   };
 
   return (
-    <View style={styles.list}>
+    <Animated.View entering={FADE_IN} style={styles.list}>
       {/* Gives Android the drag that dismisses the keyboard, which iOS has built in. */}
       <KeyboardGestureArea interpolator="ios" style={styles.list}>
         <KeyboardChatScrollView
@@ -111,7 +113,7 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
       <KeyboardStickyView offset={{ opened: bottomInset }} style={styles.jumpButton}>
         {(isAwayFromEnd || hasNewer) && <JumpToLatestButton onPress={props.onJumpToLatest} />}
       </KeyboardStickyView>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -13,6 +13,10 @@ import { QuestionMessage } from './QuestionMessage';
 import { ReplyMessage } from './ReplyMessage';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'showActions', label: 'Show actions' }];
+/** Shorter than the platforms' own long press, which selects text and can cancel this one. */
+const LONG_PRESS_DELAY_MS = 350;
+/** A longer message keeps its actions, because a long press would reveal them off screen. */
+const MAX_COLLAPSED_TEXT_LENGTH = 600;
 
 interface MessageRowProps {
   message: BranchMessage;
@@ -27,9 +31,11 @@ function MessageRowContent(props: MessageRowProps): ReactNode {
   const { message, environment } = props;
   const [areActionsRevealed, setAreActionsRevealed] = useState(false);
   const isQuestion = message.role === 'user';
-  const hasActions =
-    !isUnfinished(message) &&
-    (props.isInLatestTurn || areActionsRevealed || message.siblingCount > 1);
+  const keepsActions =
+    props.isInLatestTurn ||
+    message.siblingCount > 1 ||
+    message.text.length > MAX_COLLAPSED_TEXT_LENGTH;
+  const hasActions = !isUnfinished(message) && (keepsActions || areActionsRevealed);
 
   const revealActions = (): void => {
     if (hasActions) return;
@@ -41,6 +47,7 @@ function MessageRowContent(props: MessageRowProps): ReactNode {
     <Pressable
       accessible={false}
       aria-busy={isUnfinished(message)}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       onLongPress={revealActions}
       onPress={Keyboard.dismiss}
       style={styles.row}

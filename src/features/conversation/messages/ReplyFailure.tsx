@@ -1,6 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FailureCard } from '@/components/ui/failure-card';
@@ -49,10 +50,12 @@ export function ReplyFailure(props: ReplyFailureProps): ReactNode {
           isCompact
           label={`Use ${offlineModelName}`}
           onPress={() => onAction('answerOnDevice')}
-          style={{ flexShrink: 1 }}
+          style={styles.modelButton}
           variant="elevated"
         />
       )}
     </FailureCard>
   );
 }
+
+const styles = StyleSheet.create({ modelButton: { flexShrink: 1 } });

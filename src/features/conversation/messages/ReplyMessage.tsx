@@ -52,8 +52,8 @@ export function ReplyMessage(props: ReplyMessageProps): ReactNode {
   const status = liveReply?.status ?? null;
   const uploadProgress = liveReply?.uploadProgress ?? null;
   const hasAnswer = text !== '' || attachments.length > 0;
-  const isToolCallOpen = toolCalls.some(({ status }) =>
-    ['running', 'awaiting', 'approved'].includes(status),
+  const isToolCallOpen = toolCalls.some((call) =>
+    ['running', 'awaiting', 'approved'].includes(call.status),
   );
   const isGeneratingImage =
     isStreaming && message.isImageRequest && attachments.length === 0 && uploadProgress === null;
