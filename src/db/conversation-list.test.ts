@@ -1,7 +1,6 @@
+import type { SqlDriver } from '@/platform/sql-driver';
 import { LOCAL_MODEL, seedTurn, SITE_ID } from '@dev/testing/generation/seed-data';
 import { createNodeSqlDriver } from '@dev/testing/node-sql-driver';
-
-import type { SqlDriver } from '@/platform/sql-driver';
 
 import {
   type ConversationCursor,

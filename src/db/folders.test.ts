@@ -1,7 +1,6 @@
+import type { Folder } from '@/domain/folder';
 import { CHAT_ID, seedTurn, SITE_ID } from '@dev/testing/generation/seed-data';
 import { openTestDatabase } from '@dev/testing/node-sql-driver';
-
-import type { Folder } from '@/domain/folder';
 
 import { findConversation } from './conversations';
 import type { Database } from './database';

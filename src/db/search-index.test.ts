@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { CHAT_ID, createSendInput, seedTurn, SITE_ID } from '@dev/testing/generation/seed-data';
-import { createNodeSqlDriver } from '@dev/testing/node-sql-driver';
-
 import type { MessageState } from '@/domain/message';
 import type { SqlDriver } from '@/platform/sql-driver';
+import { CHAT_ID, createSendInput, seedTurn, SITE_ID } from '@dev/testing/generation/seed-data';
+import { createNodeSqlDriver } from '@dev/testing/node-sql-driver';
 
 import { updateConversationTitle } from './conversation-list';
 import { branchConversation } from './conversations';

@@ -1,3 +1,6 @@
+import { assert, asyncProperty, constantFrom, oneof, string } from 'fast-check';
+
+import { extractTerms } from '@/domain/search-terms';
 import {
   LOCAL_MODEL,
   seedRegeneration,
@@ -5,9 +8,6 @@ import {
   SITE_ID,
 } from '@dev/testing/generation/seed-data';
 import { openTestDatabase } from '@dev/testing/node-sql-driver';
-import { assert, asyncProperty, constantFrom, oneof, string } from 'fast-check';
-
-import { extractTerms } from '@/domain/search-terms';
 
 import { updateConversationTitle } from './conversation-list';
 import type { Database } from './database';

@@ -1,12 +1,12 @@
-import { LOCAL_MODEL, seedTurn } from '@dev/testing/generation/seed-data';
-import { readFileAtUri } from '@dev/testing/node-file-storage';
-import { renderApp } from '@dev/testing/render-app';
-import { createTestServices } from '@dev/testing/test-services';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openDatabase } from '@/db/database';
 import { DEVICE_SCOPE } from '@/domain/scope';
 import type { AppServices } from '@/runtime/app-services';
+import { LOCAL_MODEL, seedTurn } from '@dev/testing/generation/seed-data';
+import { readFileAtUri } from '@dev/testing/node-file-storage';
+import { renderApp } from '@dev/testing/render-app';
+import { createTestServices } from '@dev/testing/test-services';
 
 const ROW_NAME = /^Opening hours, Local Vision, /;
 
