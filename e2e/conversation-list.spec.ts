@@ -5,6 +5,8 @@ import {
   createConversation,
   createFolder,
   getConversationRow,
+  insertOlderConversations,
+  scrollToButton,
   selectFolder,
   submitName,
 } from './conversation-list-actions';
@@ -42,6 +44,15 @@ test('a chat moves to the top when it is continued', async ({ page }) => {
     /^Chat one/,
     /^Chat two/,
   ]);
+});
+
+test('scrolling reaches the oldest chat, several pages down', async ({ page }) => {
+  await createConversation(page, 'Opening hours');
+  await insertOlderConversations(page, 100);
+
+  await scrollToButton(page, 'Older chat 100');
+
+  await expect(getConversationRow(page, 'Older chat 100')).toBeInViewport();
 });
 
 test('a chat is marked while its reply is running', async ({ page, sites }) => {

@@ -9,31 +9,15 @@ import {
   startNewChat,
   waitForReply,
 } from './chat-actions';
-import { createConversation, createFolder, selectFolder } from './conversation-list-actions';
+import {
+  createConversation,
+  createFolder,
+  insertOlderConversations,
+  scrollToButton,
+  selectFolder,
+} from './conversation-list-actions';
 import { connectSite, expect, test } from './fixtures';
-
-const APPEND_MESSAGES_SQL = `
-  WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 3100)
-  INSERT INTO messages
-    (id, conversation_id, parent_id, role, text, model_ref, model_name, state, created_at)
-  SELECT 'message-' || n, id, iif(n = 1, current_leaf_id, 'message-' || (n - 1)),
-    iif(n % 2, 'user', 'assistant'), iif(n = 100, 'Add cardamom', 'Message ' || n),
-    model_ref, model_name, 'done', updated_at
-  FROM conversations, numbers ORDER BY n;
-  UPDATE conversations SET current_leaf_id = 'message-3100';`;
-
-/** Closes the app, runs `sql` on its database, and launches it again. */
-async function editStoredDatabase(page: Page, sql: string): Promise<void> {
-  await page.goto('/sqlite-worker.js');
-  const reply = await page.evaluate((statement) => {
-    const { port1, port2 } = new MessageChannel();
-    const worker = new Worker('/sqlite-worker.js', { type: 'module' });
-    worker.postMessage({ sql: statement, params: [] }, [port2]);
-    return new Promise((resolve) => (port1.onmessage = ({ data }) => resolve(data)));
-  }, sql);
-  expect(reply).toEqual({ rows: [] });
-  await page.goto('/');
-}
+import { appendMessages, executeSql, seedDatabase } from './preview-database';
 
 async function searchChats(page: Page, query: string): Promise<void> {
   await getButton(page, 'Search all chats').click();
@@ -94,10 +78,23 @@ test('a result on a hidden branch opens that branch', async ({ page, sites }) =>
 
 test('a result 3,000 messages back opens with that message on screen', async ({ page }) => {
   await createConversation(page, 'Baking ideas');
-  await editStoredDatabase(page, APPEND_MESSAGES_SQL);
+  await appendMessages(page, 3100);
+  await seedDatabase(page, () =>
+    executeSql(page, "UPDATE messages SET text = 'Add cardamom' WHERE id = 'seed-100'"),
+  );
 
   await searchChats(page, 'cardamom');
   await getResult(page, 'Baking ideas').click();
 
   await expect(getMessageList(page).getByText('Add cardamom')).toBeInViewport();
+});
+
+test('scrolling the results loads every matching chat', async ({ page }) => {
+  await createConversation(page, 'Baking ideas');
+  await insertOlderConversations(page, 40);
+
+  await searchChats(page, 'older');
+  await scrollToButton(page, 'Older chat 40');
+
+  await expect(page.getByText('40 chats')).toBeAttached();
 });

@@ -59,7 +59,7 @@ export function ConversationListView(props: ConversationListViewProps): ReactNod
       />
       <FolderChips {...folderChips} />
       <SectionList
-        contentContainerStyle={styles.content}
+        contentContainerStyle={props.conversations.length === 0 && styles.emptyContent}
         // A different folder starts at its top.
         key={folderChips.selectedFolderId}
         ListEmptyComponent={
@@ -78,6 +78,7 @@ export function ConversationListView(props: ConversationListViewProps): ReactNod
         }
         initialNumToRender={16}
         onEndReached={props.onEndReached}
+        onEndReachedThreshold={1}
         onScrollBeginDrag={() => replaceSwipedRow(null)}
         renderItem={({ item }) => (
           <ConversationRow
@@ -113,7 +114,7 @@ export function ConversationListView(props: ConversationListViewProps): ReactNod
 const useStyles = createStylesHook((colors) => ({
   screen: { backgroundColor: colors.backgroundPrimary, flex: 1 },
   sidebar: { backgroundColor: colors.backgroundGrouped, flex: 1 },
-  content: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1 },
   groupLabel: { paddingBottom: 6, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   sidebarGroupLabel: { paddingHorizontal: spacing.sm + spacing.md },
   groupFooter: { height: spacing.xs },

@@ -1,7 +1,7 @@
 import FolderIcon from 'lucide-react-native/icons/folder';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useRef, useState } from 'react';
-import { type AccessibilityActionEvent, View } from 'react-native';
+import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Text } from '@/components/ui/text';
@@ -32,6 +32,7 @@ export function ConversationRow(props: ConversationRowProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  const titleLineCount = Math.max(1, Math.round(useWindowDimensions().fontScale));
   const status = isReplying ? 'Replying' : dateLabel;
 
   function selectAction(action: RowAction): void {
@@ -76,11 +77,15 @@ export function ConversationRow(props: ConversationRowProps): ReactNode {
         style={[styles.row, isSidebar && styles.sidebarRow]}
       >
         <View style={styles.line}>
-          <Text numberOfLines={1} style={styles.title} variant="label">
+          <Text numberOfLines={titleLineCount} style={styles.title} variant="label">
             {conversation.title}
           </Text>
           {isReplying && <View style={styles.replyingDot} />}
-          <Text color={isReplying ? 'accent' : 'textSecondary'} variant="caption">
+          <Text
+            color={isReplying ? 'accent' : 'textSecondary'}
+            style={styles.status}
+            variant="caption"
+          >
             {status}
           </Text>
         </View>
@@ -113,5 +118,6 @@ const useStyles = createStylesHook((colors) => ({
   sidebarRow: { paddingHorizontal: spacing.md },
   line: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   title: { flexShrink: 1, marginEnd: 'auto', paddingEnd: 6 },
+  status: { flexShrink: 0 },
   replyingDot: { backgroundColor: colors.accent, borderRadius: radii.pill, height: 6, width: 6 },
 }));

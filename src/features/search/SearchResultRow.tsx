@@ -35,7 +35,7 @@ export function SearchResultRow(props: SearchResultRowProps): ReactNode {
         <Text numberOfLines={1} style={styles.title} variant="label">
           <HighlightedSegments segments={highlightMatches(result.title, phrases)} />
         </Text>
-        <Text color="textSecondary" variant="caption">
+        <Text color="textSecondary" style={styles.date} variant="caption">
           {formatListDate(result.date, today)}
         </Text>
       </View>
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
   },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   title: { flexShrink: 1, marginEnd: 'auto' },
+  date: { flexShrink: 0 },
   details: { marginTop: spacing.xxs },
 });

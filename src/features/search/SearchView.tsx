@@ -57,7 +57,7 @@ export function SearchView(props: SearchViewProps): ReactNode {
       <FlatList
         contentContainerStyle={[
           styles.column,
-          styles.content,
+          results.length === 0 && styles.emptyContent,
           { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.sm },
         ]}
         data={results}
@@ -69,6 +69,7 @@ export function SearchView(props: SearchViewProps): ReactNode {
         ListEmptyComponent={<SearchPlaceholder {...props} />}
         ListHeaderComponent={resultCount || null}
         onEndReached={props.onEndReached}
+        onEndReachedThreshold={1}
         renderItem={({ item }) => (
           <SearchResultRow onOpen={onOpen} phrases={phrases} result={item} today={today} />
         )}
@@ -88,6 +89,6 @@ const styles = StyleSheet.create({
   },
   field: { flex: 1 },
   cancel: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
-  content: { flexGrow: 1 },
+  emptyContent: { flexGrow: 1 },
   count: { paddingBottom: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });
