@@ -60,6 +60,10 @@ export function Button({
           styles.button,
           isCompact && styles.compact,
           background && { backgroundColor: colors[background] },
+          variant === 'elevated' && {
+            borderColor: colors.iconDisabled,
+            borderWidth: StyleSheet.hairlineWidth,
+          },
         ]}
       >
         {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} size="small" />}
