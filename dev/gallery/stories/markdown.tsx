@@ -70,7 +70,8 @@ const CODE = `\`\`\`html
 \`\`\`
 
 \`\`\`
-No language
+wp post list --format=ids
+$a->b !== c => d <!-- e --> www
 \`\`\``;
 
 const RIGHT_TO_LEFT = `## قائمة الشتاء

@@ -49,16 +49,21 @@ const Line = memo(function Line({ item: { tokens }, index }: GroupedItemProps<Co
       {tokens.length === 0 && ' '}
       {tokens.map(({ text, role }, tokenIndex) =>
         role === null ? (
-          text
+          expandTabs(text)
         ) : (
           <Text key={tokenIndex} style={styles[role]}>
-            {text}
+            {expandTabs(text)}
           </Text>
         ),
       )}
     </>
   );
 });
+
+/** Each platform has its own tab stops, and none is a multiple of the character width. */
+function expandTabs(text: string): string {
+  return text.replaceAll('\t', '    ');
+}
 
 const useStyles = createStylesHook((colors) => ({
   code: { ...typography.code, color: colors.textPrimary, writingDirection: 'ltr' },

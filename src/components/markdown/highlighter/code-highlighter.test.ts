@@ -76,3 +76,11 @@ test('finished code is highlighted with the context of earlier lines', () => {
 
   expect(highlightCode(code, 'html', false)).toEqual(highlightWhole(code, 'html'));
 });
+
+test.each([
+  ['a 30,000-character word', `const data = ${'a'.repeat(30_000)};`],
+  ['30,000 characters of prose', `const ${'a '.repeat(15_000)}`],
+  ['50,000 brackets', `const a = ${'('.repeat(50_000)}`],
+])('code with %s is shown whole and without colours', (_name, code) => {
+  expect(highlightWhole(code, 'js')[0]?.tokens).toEqual([{ text: code, role: null }]);
+});

@@ -17,6 +17,12 @@ export interface CodeLine {
 
 /** Longer code is shown without colours, because highlighting blocks the JavaScript thread. */
 const MAX_HIGHLIGHTED_LENGTH = 40_000;
+/** The grammars take quadratic time on a long word, a long line and long prose. */
+const RUN_LIMITS = [
+  { pattern: /\w+/g, maxLength: 200 },
+  { pattern: /.+/g, maxLength: 5000 },
+  { pattern: /[^;:={}(>]+/g, maxLength: 2000 },
+];
 
 /** The PHP and CSS grammars recognize a block comment only once it is closed. */
 const OPEN_BLOCK_COMMENT = /^[ \t]*\/\*(?![^]*?\*\/)[^]*/m;
@@ -103,7 +109,7 @@ function highlightLines(code: string, language: string, isStreaming: boolean): C
 
   const openComment = (isStreaming && OPEN_BLOCK_COMMENT.exec(code)?.[0]) || '';
   const closedCode = code.slice(0, code.length - openComment.length);
-  const nodes = code.length <= MAX_HIGHLIGHTED_LENGTH ? parseSyntax(closedCode, language) : null;
+  const nodes = canHighlight(code) ? parseSyntax(closedCode, language) : null;
   if (nodes) {
     appendNodes(nodes, null);
     appendText(openComment, 'comment');
@@ -111,6 +117,16 @@ function highlightLines(code: string, language: string, isStreaming: boolean): C
     appendText(code, null);
   }
   return lines;
+}
+
+function canHighlight(code: string): boolean {
+  return (
+    code.length <= MAX_HIGHLIGHTED_LENGTH &&
+    RUN_LIMITS.every(
+      ({ pattern, maxLength }) =>
+        code.length <= maxLength || !code.match(pattern)?.some((run) => run.length > maxLength),
+    )
+  );
 }
 
 function getRole(tokenTypes: string[], parentRole: SyntaxRole | null): SyntaxRole | null {
