@@ -33,6 +33,12 @@ export async function openBrowserFileStorage(): Promise<FileStorage> {
     return [...files].filter(([key]) => `${key}/`.startsWith(path.replace(/\/?$/, '/')));
   }
 
+  function deleteFiles(fileEntries: [string, unknown][]): Promise<void> {
+    const paths = fileEntries.map(([path]) => path);
+    paths.forEach((path) => files.delete(path));
+    return delMany(paths);
+  }
+
   for (const [path, blob] of await entries<string, Blob>()) addFile(path, blob);
 
   return {
@@ -42,13 +48,10 @@ export async function openBrowserFileStorage(): Promise<FileStorage> {
       const blob = await readBlob(sourceUri);
       await set(path, blob);
       addFile(path, blob);
+      await deleteFiles([...files].filter(([, file]) => file.uri === sourceUri));
     },
 
-    async deletePath(path) {
-      const paths = listFiles(path).map(([key]) => key);
-      paths.forEach((key) => files.delete(key));
-      await delMany(paths);
-    },
+    deletePath: (path) => deleteFiles(listFiles(path)),
 
     async getSize(path) {
       const blobs = listFiles(path).map(([, file]) => file.blob);

@@ -16,7 +16,7 @@ export const LOAD_FAILED: Failure = {
 export const COMPLETION_FAILED: Failure = {
   kind: 'model',
   title: 'The model stopped unexpectedly',
-  detail: 'Try again, and it will be loaded afresh.',
+  detail: 'Try again. If it keeps happening, pick a smaller model.',
 };
 
 export const EMPTY_REPLY: Failure = {

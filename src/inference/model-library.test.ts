@@ -121,3 +121,14 @@ test('an empty address restores the built-in one', async () => {
 
   expect(harness.library.state.getState().downloadAddress).toBe(server.url);
 });
+
+test('saving the built-in address unchanged lets a later build replace it', async () => {
+  await harness.library.setDownloadAddress(server.url);
+
+  const { library } = await createLibraryHarness(
+    { builtInDownloadAddress: 'https://new.example' },
+    harness,
+  );
+
+  expect(library.state.getState().downloadAddress).toBe('https://new.example');
+});

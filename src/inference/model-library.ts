@@ -170,10 +170,12 @@ export async function createModelLibrary(
   }
 
   async function setDownloadAddress(text: string): Promise<void> {
-    const address = text.trim() === '' ? null : normalizeDownloadAddress(text);
-    if (address) await keyValueStore.setItem(ADDRESS_KEY, address);
-    else await keyValueStore.removeItem(ADDRESS_KEY);
-    state.setState({ downloadAddress: address ?? builtInDownloadAddress });
+    const address = text.trim() === '' ? builtInDownloadAddress : normalizeDownloadAddress(text);
+    // The built-in address is not stored, so that a later build can change it.
+    if (address === null || address === builtInDownloadAddress)
+      await keyValueStore.removeItem(ADDRESS_KEY);
+    else await keyValueStore.setItem(ADDRESS_KEY, address);
+    state.setState({ downloadAddress: address });
   }
 
   return {

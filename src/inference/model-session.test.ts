@@ -20,7 +20,7 @@ let runner: LocalModelRunner;
 let model: LocalModel;
 
 /** Answers with `text`, and returns the prompt that the model received. */
-async function answer(
+async function answerQuestion(
   messages: LocalPromptMessage[],
   text = 'Hi',
   conversationId?: string,
@@ -81,19 +81,19 @@ describe('output', () => {
 
 describe('prompt', () => {
   test('consecutive questions are merged and empty replies are omitted', async () => {
-    const prompt = await answer(createMessages('first', '', 'second'));
+    const prompt = await answerQuestion(createMessages('first', '', 'second'));
 
     expect(prompt).toEqual([{ role: 'user', content: 'first\n\nsecond' }]);
   });
 
   test('a question after an unanswered oversized one is answered by itself', async () => {
-    const prompt = await answer(createMessages('x'.repeat(5000), '', 'Shorter'));
+    const prompt = await answerQuestion(createMessages('x'.repeat(5000), '', 'Shorter'));
 
     expect(prompt).toEqual([{ role: 'user', content: 'Shorter' }]);
   });
 
   test('a long previous turn is kept when older ones are trimmed', async () => {
-    const prompt = await answer(
+    const prompt = await answerQuestion(
       createMessages('x'.repeat(500), 'ok', 'Write', 'y'.repeat(1400), 'Why?'),
     );
 
@@ -101,7 +101,7 @@ describe('prompt', () => {
   });
 
   test('a history that starts with a reply starts at its first question', async () => {
-    const prompt = await answer(createMessages('one', 'two', 'three').slice(1));
+    const prompt = await answerQuestion(createMessages('one', 'two', 'three').slice(1));
 
     expect(prompt).toEqual([{ role: 'user', content: 'three' }]);
   });
@@ -109,7 +109,9 @@ describe('prompt', () => {
   test('photos are passed as decoded paths of their reduced copies', async () => {
     const [question] = createMessages('Look');
 
-    const prompt = await answer([{ ...question!, photoUris: ['file:///My%20Photos/a.jpg'] }]);
+    const prompt = await answerQuestion([
+      { ...question!, photoUris: ['file:///My%20Photos/a.jpg'] },
+    ]);
 
     expect(prompt[0]?.content).toEqual([
       { type: 'image_url', image_url: { url: '/My Photos/a.jpg.small' } },
@@ -146,10 +148,10 @@ describe('prompt cache', () => {
   const nextTurn = createMessages('hello', 'Hi', 'more');
 
   test('it is kept for the next turn of the branch', async () => {
-    await answer(createMessages('hello'));
+    await answerQuestion(createMessages('hello'));
     llama.cacheClearCount = 0;
 
-    await answer(nextTurn);
+    await answerQuestion(nextTurn);
 
     expect(llama.cacheClearCount).toBe(0);
   });
@@ -160,19 +162,21 @@ describe('prompt cache', () => {
     ['an edited question', createMessages('hello!').map(withId('edited')), undefined],
     ['a turn after a sibling reply', createMessages('hello', 'Hey', 'more'), undefined],
   ])('it is cleared for %s', async (_name, messages, conversationId) => {
-    await answer(createMessages('hello'));
+    await answerQuestion(createMessages('hello'));
     llama.cacheClearCount = 0;
 
-    await answer(messages, 'Hi', conversationId);
+    await answerQuestion(messages, 'Hi', conversationId);
 
     expect(llama.cacheClearCount).toBe(1);
   });
 
   test('the turn after a trim keeps the same first message', async () => {
     const texts = Array.from({ length: 21 }, (_, index) => `${index}`.padEnd(100, '.'));
-    const trimmedPrompt = await answer(createMessages(...texts), 'x'.repeat(100));
+    const trimmedPrompt = await answerQuestion(createMessages(...texts), 'x'.repeat(100));
 
-    const nextPrompt = await answer(createMessages(...texts, 'x'.repeat(100), 'y'.repeat(100)));
+    const nextPrompt = await answerQuestion(
+      createMessages(...texts, 'x'.repeat(100), 'y'.repeat(100)),
+    );
 
     expect(nextPrompt.slice(0, -2)).toEqual(trimmedPrompt);
   });

@@ -1,6 +1,6 @@
 import type { LlamaContext, LoadLlamaContext, ParsedOutput } from '@/inference/llama-context';
 
-import { getMessageText, selectScriptedReply } from './scripted-reply';
+import { getLastParagraph, selectScriptedReply } from './scripted-reply';
 
 const CHARACTERS_PER_TOKEN = 4;
 const LOAD_TOKEN_COUNT = 25;
@@ -13,7 +13,7 @@ function createFakeContext(tokenMs: number): LlamaContext {
   return {
     async completion({ messages, enable_thinking }, onToken) {
       const question = messages.at(-1)!;
-      if (/\bcrash\b/i.test(getMessageText(question))) throw new Error('llama_decode failed');
+      if (/\bcrash\b/i.test(getLastParagraph(question))) throw new Error('llama_decode failed');
       const { reasoning, text } = selectScriptedReply(question);
       const parts = { reasoning_content: enable_thinking ? reasoning : '', content: text };
       const output: ParsedOutput = {};

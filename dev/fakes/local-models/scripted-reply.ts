@@ -40,9 +40,11 @@ const SCRIPTS: [RegExp, ScriptedReply][] = [
   ],
 ];
 
-export function getMessageText({ content }: ChatMessage): string {
-  if (typeof content === 'string') return content;
-  return content.map((part) => (part.type === 'text' ? part.text : '')).join('');
+/** The runner puts unanswered questions before the newest one, as earlier paragraphs. */
+export function getLastParagraph({ content }: ChatMessage): string {
+  const parts = typeof content === 'string' ? [{ type: 'text', text: content } as const] : content;
+  const text = parts.map((part) => (part.type === 'text' ? part.text : '')).join('');
+  return text.trim().split('\n\n').at(-1) ?? '';
 }
 
 export function selectScriptedReply(question: ChatMessage): ScriptedReply {
@@ -54,7 +56,7 @@ export function selectScriptedReply(question: ChatMessage): ScriptedReply {
     };
   }
 
-  const text = getMessageText(question).trim();
+  const text = getLastParagraph(question);
   const topic = text.length > 60 ? `${text.slice(0, 60)}…` : text;
   return (
     SCRIPTS.find(([pattern]) => pattern.test(text))?.[1] ?? {
