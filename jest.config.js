@@ -50,6 +50,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a screen also pays for transforming every module that it loads.
   testTimeout: 180_000,
+  globalSetup: '<rootDir>/dev/testing/global-setup.ts',
   projects: [
     { ...shared, displayName: 'node', testEnvironment: 'node', testMatch: ['**/*.test.ts'] },
     createPhoneProject('ios'),
