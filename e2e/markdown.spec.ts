@@ -42,6 +42,17 @@ test('a table of eight columns scrolls sideways with aligned columns', async ({ 
   expect(await reply.getByRole('columnheader').last().boundingBox()).toMatchObject({ x, width });
 });
 
+test('only a table with hidden columns shows the scroll hint', async ({ page, sites }) => {
+  const createTable = (columnCount: number): string =>
+    `|${' Visitors |'.repeat(columnCount)}\n|${'---|'.repeat(columnCount)}\n\n`;
+  sites.socket.model.queueReply(createTable(2) + createTable(8));
+
+  const reply = await askQuestion(page, 'Show the figures');
+
+  await expect(reply.getByRole('table')).toHaveCount(2);
+  await expect(reply.getByTestId('table-scroll-hint')).toHaveCount(1);
+});
+
 test('Copy puts the code of a block on the clipboard', async ({ page, sites }) => {
   sites.socket.model.queueReply('Use this:\n\n```php\necho 1;\n\necho 2;\n```');
   const reply = await askQuestion(page, 'Show the code');

@@ -1,4 +1,5 @@
-import { type ImagePolicy, Markdown } from '@/components/markdown/markdown';
+import { Markdown } from '@/components/markdown/markdown';
+import type { ImagePolicy } from '@/components/markdown/url-policy';
 
 import { doNothing, type Stories, type Story } from '../story';
 

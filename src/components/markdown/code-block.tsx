@@ -3,12 +3,13 @@ import { memo, type ReactNode, type RefObject, useLayoutEffect, useRef } from 'r
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/theme/theme';
-import { radii, sizes, spacing } from '@/theme/tokens';
+import { sizes, spacing } from '@/theme/tokens';
 
 import { copyText } from '../copy-text';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+import { BlockFrame } from './block-frame';
 import { HighlightedCode } from './highlighted-code';
 import { HorizontalScroller } from './horizontal-scroller';
 import type { CodeBlock } from './parser/nodes';
@@ -24,14 +25,14 @@ export function CodeBlockView({ block }: { block: CodeBlock }): ReactNode {
   }, [code]);
 
   return (
-    <View style={styles.frame}>
+    <BlockFrame>
       <CodeHeader codeRef={codeRef} language={block.language} />
       <HorizontalScroller>
         <View style={styles.body}>
           <HighlightedCode code={code} isStreaming={block.isStreaming} language={block.language} />
         </View>
       </HorizontalScroller>
-    </View>
+    </BlockFrame>
   );
 }
 
@@ -62,12 +63,6 @@ const CodeHeader = memo(function CodeHeader({ language, codeRef }: CodeHeaderPro
 });
 
 const useStyles = createStylesHook((colors) => ({
-  frame: {
-    borderColor: colors.separator,
-    borderRadius: radii.code,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
   header: {
     alignItems: 'center',
     backgroundColor: colors.backgroundSubtle,

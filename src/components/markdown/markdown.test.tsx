@@ -6,8 +6,9 @@ import { Linking, ScrollView, StyleSheet } from 'react-native';
 
 import { fonts } from '@/theme/tokens';
 
-import { type ImagePolicy, Markdown } from './markdown';
+import { Markdown } from './markdown';
 import * as spans from './spans';
+import type { ImagePolicy } from './url-policy';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 

@@ -5,8 +5,6 @@ import { ImageOptionsContext } from './image-block';
 import { createMarkdownParser } from './parser/markdown-parser';
 import type { ImagePolicy } from './url-policy';
 
-export type { ImagePolicy };
-
 interface MarkdownProps {
   text: string;
   /** While true, unfinished markup at the end of `text` is completed or held back. */

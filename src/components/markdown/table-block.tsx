@@ -2,26 +2,21 @@ import { memo, type ReactNode } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/theme';
-import { radii, spacing, typography } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 
 import { type GroupedItemProps, GroupedList } from './grouped-list';
-import { HorizontalScroller } from './horizontal-scroller';
 import type { Span, TableBlock, TableColumn, TableRow } from './parser/nodes';
 import { renderSpans } from './spans';
+import { TableFrame } from './table-frame';
 import { isRightToLeftText } from './text-direction';
 
 export function TableBlockView({ block }: { block: TableBlock }): ReactNode {
-  const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const width = block.columns.reduce((sum, column) => sum + column.minWidth, 0) * fontScale;
   return (
-    <View style={styles.frame}>
-      <HorizontalScroller>
-        <View role="table" style={[styles.table, { width }]}>
-          <GroupedList ItemComponent={Row} items={block.rows} shared={block.columns} />
-        </View>
-      </HorizontalScroller>
-    </View>
+    <TableFrame width={width}>
+      <GroupedList ItemComponent={Row} items={block.rows} shared={block.columns} />
+    </TableFrame>
   );
 }
 
@@ -80,13 +75,6 @@ const Cell = memo(function Cell({ spans, column, fontScale, isHeader }: CellProp
 const CELL_PADDING = { paddingHorizontal: spacing.md, paddingVertical: spacing.sm };
 
 const useStyles = createStylesHook((colors) => ({
-  frame: {
-    borderColor: colors.separator,
-    borderRadius: radii.code,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
-  table: { flexGrow: 1 },
   headerRow: { backgroundColor: colors.backgroundSubtle, flexDirection: 'row' },
   bodyRow: { borderTopColor: colors.separator, borderTopWidth: 1, flexDirection: 'row' },
   headerCell: { ...typography.captionStrong, ...CELL_PADDING, color: colors.textSecondary },

@@ -2,9 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { parseSyntax, type SyntaxNode } from './grammars';
 
-export type SyntaxRole = 'keyword' | 'property' | 'string' | 'function' | 'comment' | 'deleted';
+type SyntaxRole = 'keyword' | 'property' | 'string' | 'function' | 'comment' | 'deleted';
 
-export interface CodeToken {
+interface CodeToken {
   text: string;
   role: SyntaxRole | null;
 }
