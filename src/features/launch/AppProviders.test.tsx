@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 
 import type { AppServices } from '@/runtime/app-services';
 import { createNodeSqlDriver } from '@dev/testing/node-sql-driver';
-import { renderApp } from '@dev/testing/render-app';
+import { renderApp, renderWithRuntime } from '@dev/testing/render-app';
 import { createTestServices } from '@dev/testing/test-services';
 
 import { AppProviders } from './AppProviders';
@@ -28,6 +28,16 @@ test('an unknown route leads back to the app', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Go to chats' }));
 
   expect(await screen.findByRole('button', { name: 'Connect a site' })).toBeOnTheScreen();
+});
+
+test('a recreated activity keeps the runtime of its process', async () => {
+  const services = createTestServices();
+  const firstRuntime = await renderWithRuntime(null, services);
+  screen.unmount();
+
+  const secondRuntime = await renderWithRuntime(null, services);
+
+  expect(secondRuntime === firstRuntime).toBe(true);
 });
 
 test('a database from a later release is reported and left intact', async () => {

@@ -5,11 +5,24 @@ import { createRuntime, type Runtime } from '@/runtime/create-runtime';
 
 type Launch = { runtime: Runtime } | { errorMessage: string };
 
+/**
+ * Android mounts the app again in the same process when it recreates the activity, as after a change
+ * of text size. A second runtime would share the first one's connection and end its running replies.
+ */
+const launches = new WeakMap<AppServices, Promise<Launch>>();
+
 function launchApp(services: AppServices): Promise<Launch> {
-  return createRuntime(services).then(
-    (runtime) => ({ runtime }),
-    (error: unknown) => ({ errorMessage: String(error) }),
-  );
+  const launch =
+    launches.get(services) ??
+    createRuntime(services).then(
+      (runtime) => ({ runtime }),
+      (error: unknown) => {
+        launches.delete(services);
+        return { errorMessage: String(error) };
+      },
+    );
+  launches.set(services, launch);
+  return launch;
 }
 
 /** `launch` is null until the first attempt has ended. */
