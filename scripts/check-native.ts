@@ -46,12 +46,15 @@ function checkFilesExist(setting: string, directory: string, fileNames: string[]
 function checkIosIdentity(): void {
   const info = readProjectFile('ios/Quoin/Info.plist');
   const project = readProjectFile('ios/Quoin.xcodeproj/project.pbxproj');
+  const [phoneOrientations = ''] = findAll(info, /Orientations<\/key>(.*?)<\/array>/g);
   const [tabletOrientations = ''] = findAll(info, /Orientations~ipad<\/key>(.*?)<\/array>/g);
 
   checkContains('iOS name', info, '<key>CFBundleDisplayName</key><string>Quoin</string>');
   checkContains('iOS identifier', project, `PRODUCT_BUNDLE_IDENTIFIER = "${APP_ID}"`);
   checkContains('iOS runs on iPhone and iPad', project, 'TARGETED_DEVICE_FAMILY = "1,2"');
   checkContains('iPad allows Split View', info, '<key>UIRequiresFullScreen</key><false/>');
+  // In landscape an iPhone presents a sheet full screen, with no gesture that closes it.
+  checkEqual('iPhone orientations', findAll(phoneOrientations, /Orientation(\w+)</g), ['Portrait']);
   checkEqual('iPad orientation count', findAll(tabletOrientations, /(<string>)/g).length, 4);
   checkContains('iOS follows the system theme', info, 'Style</key><string>Automatic</string>');
   checkFilesExist('iOS icons and splash images', 'ios/Quoin/Images.xcassets', [
@@ -73,7 +76,12 @@ function checkIosPrivacy(): void {
   const privacyManifest = readProjectFile('ios/Quoin/PrivacyInfo.xcprivacy');
   const permissions = findAll(info, /<key>NS(\w+)UsageDescription</g);
 
-  checkEqual('iOS permissions', permissions, ['Camera', 'LocalNetwork', 'PhotoLibrary']);
+  checkEqual('iOS permissions', permissions, [
+    'Camera',
+    'LocalNetwork',
+    'PhotoLibrary',
+    'PhotoLibraryAdd',
+  ]);
   checkEqual(
     'iOS permission texts are the app’s own',
     findAll(info, /<key>NS(\w+)UsageDescription<\/key><string>Quoin /g),
@@ -111,7 +119,7 @@ function checkAndroidIdentity(): void {
 
   checkContains('Android name', strings, '<string name="app_name">Quoin</string>');
   checkContains('Android identifier', buildScript, `applicationId '${APP_ID}'`);
-  checkContains('Android rotates', manifest, 'android:screenOrientation="unspecified"');
+  checkEqual('Android orientation locks', findAll(manifest, /screenOrientation="(\w+)"/g), []);
   checkContains('Android draws edge to edge', properties, 'edgeToEdgeEnabled=true');
   // llama.rn has no 32-bit build.
   checkContains('Android is 64-bit only', properties, 'Architectures=arm64-v8a,x86_64\n');
