@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 
 import { App } from '@/App';
+import { pauseSheetsDuring } from '@/components/sheet/sheet-queue';
 import { createDeviceModelServices } from '@/inference/device-model-services';
 import { excludeFromBackup } from '@/platform/backup-exclusion';
 import { expoFileStorage } from '@/platform/expo-file-storage';
@@ -15,6 +16,7 @@ import { expoQrScanner } from '@/platform/expo-qr-scanner';
 import { expoSecureStore } from '@/platform/expo-secure-store';
 import { expoShareSheet } from '@/platform/expo-share-sheet';
 import { openExpoSqlDriver } from '@/platform/expo-sql-driver';
+import { fetchUncached } from '@/platform/uncached-fetch';
 import type { AppServices } from '@/runtime/app-services';
 
 const services: AppServices = {
@@ -23,13 +25,18 @@ const services: AppServices = {
   keyValueStore: AsyncStorage,
   files: expoFileStorage,
   fileTransfer: expoFileTransfer,
-  fetch,
+  fetch: fetchUncached,
   createId: randomUUID,
   network: createExpoNetworkStatus(),
   qrScanner: expoQrScanner,
-  photoPicker: expoPhotoPicker,
+  photoPicker: {
+    pickPhotos: (...args) => pauseSheetsDuring(() => expoPhotoPicker.pickPhotos(...args)),
+  },
   imageEncoder: expoImageEncoder,
-  shareSheet: expoShareSheet,
+  shareSheet: {
+    shareFile: (...args) => pauseSheetsDuring(() => expoShareSheet.shareFile(...args)),
+    shareLink: (...args) => pauseSheetsDuring(() => expoShareSheet.shareLink(...args)),
+  },
   localModels: createDeviceModelServices(expoFileStorage),
 };
 

@@ -1,13 +1,14 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Platform, StyleSheet, Text, TextInput } from 'react-native';
 
+import { showToast, ToastHost } from '../ui/toast';
 import { confirmAction } from './confirm-sheet';
 import { SheetHost } from './sheet-host';
-import { showSheet, useSheetQueue } from './sheet-queue';
+import { pauseSheets, pauseSheetsDuring, showSheet, useSheetQueue } from './sheet-queue';
 
 const CONFIRMATION = { title: 'Delete?', description: 'It is lost.', confirmLabel: 'Delete' };
 
-beforeEach(() => useSheetQueue.setState({ entries: [] }));
+beforeEach(() => useSheetQueue.setState({ entries: [], pauseCount: 0 }));
 
 function dismissSheet() {
   fireEvent(screen.getByTestId('bottom-sheet'), 'accessibilityEscape');
@@ -52,4 +53,62 @@ test('an aborted sheet leaves the queue without being shown', () => {
   dismissSheet();
 
   expect(screen.queryByTestId('bottom-sheet')).toBeNull();
+});
+
+test('a sheet waits until another presentation has closed', () => {
+  const resumeSheets = pauseSheets();
+  void showSheet(() => <Text>Approval</Text>);
+  render(<SheetHost />);
+  expect(screen.queryByText('Approval')).toBeNull();
+
+  act(resumeSheets);
+
+  expect(screen.getByText('Approval')).toBeOnTheScreen();
+});
+
+test('sheets resume after a system screen has failed', async () => {
+  await expect(pauseSheetsDuring(() => Promise.reject(new Error('denied')))).rejects.toThrow();
+  void showSheet(() => <Text>Approval</Text>);
+
+  render(<SheetHost />);
+
+  expect(screen.getByText('Approval')).toBeOnTheScreen();
+});
+
+test('a sheet that is aborted during a pause resolves without being shown', async () => {
+  const controller = new AbortController();
+  pauseSheets();
+  const result = showSheet(() => <Text>Approval</Text>, controller.signal);
+
+  controller.abort();
+
+  await expect(result).resolves.toBeUndefined();
+});
+
+test('a focused field reserves the keyboard’s height on Android, which reports none', () => {
+  const getMaxHeight = () =>
+    Number(StyleSheet.flatten(screen.getByTestId('sheet-content').props.style).maxHeight);
+  void showSheet(() => <TextInput aria-label="Search" />);
+  render(<SheetHost />);
+  const initialMaxHeight = getMaxHeight();
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({} as TextInput);
+
+  fireEvent(screen.getByLabelText('Search'), 'focus');
+
+  expect(getMaxHeight() < initialMaxHeight).toBe(Platform.OS === 'android');
+});
+
+test('a toast appears inside an open sheet, and not behind it', () => {
+  void showSheet(() => <Text>Details</Text>);
+  render(
+    <>
+      <SheetHost />
+      <ToastHost />
+    </>,
+  );
+
+  act(() => showToast('Copied'));
+
+  const toastsInSheet = within(screen.getByTestId('bottom-sheet')).getAllByText('Copied');
+  expect(screen.getAllByText('Copied')).toHaveLength(toastsInSheet.length);
 });

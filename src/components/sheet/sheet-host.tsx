@@ -1,18 +1,16 @@
 import BottomSheet, { type BottomSheetMethods } from '@expo/ui/community/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, View } from 'react-native';
 
 import { createStylesHook } from '@/theme/theme';
 import { radii, spacing } from '@/theme/tokens';
 
-import { removeSheet, type SheetEntry, useSheetQueue } from './sheet-queue';
+import { ToastBanner } from '../ui/toast';
+import { getVisibleEntry, removeSheet, type SheetEntry, useSheetQueue } from './sheet-queue';
+import { useSheetMaxHeight } from './use-sheet-max-height';
 
 /** The width of a Material 3 sheet on a tablet. */
 const MAX_SHEET_WIDTH = 640;
-/** The handle, and the strip of the screen that stays visible above the sheet. */
-const TOP_CLEARANCE = 72;
 /** A sheet that is closed before it was presented reports no dismissal. */
 const DISMISSAL_TIMEOUT_MS = 800;
 
@@ -20,11 +18,7 @@ function PresentedSheet({ entry }: { entry: SheetEntry }): ReactNode {
   const { id, content, isClosing } = entry;
   const styles = useStyles();
   const sheetRef = useRef<BottomSheetMethods>(null);
-  const insets = useSafeAreaInsets();
-  const windowHeight = useWindowDimensions().height;
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const maxHeight =
-    windowHeight - insets.top - TOP_CLEARANCE - Math.max(insets.bottom, keyboardHeight);
+  const { maxHeight, onFocus, onBlur } = useSheetMaxHeight();
 
   useEffect(() => {
     if (!isClosing) return;
@@ -41,14 +35,22 @@ function PresentedSheet({ entry }: { entry: SheetEntry }): ReactNode {
       onDismiss={() => removeSheet(id)}
       ref={sheetRef}
     >
-      <View style={[styles.content, { maxHeight }, isClosing && styles.closing]}>{content}</View>
+      <View
+        onBlur={onBlur}
+        onFocus={onFocus}
+        style={[styles.content, { maxHeight }, isClosing && styles.closing]}
+        testID="sheet-content"
+      >
+        {content}
+        {!isClosing && <ToastBanner top={spacing.sm} />}
+      </View>
     </BottomSheet>
   );
 }
 
 /** Presents the sheets that `showSheet` queues. Mounted once, inside every provider. */
 export function SheetHost(): ReactNode {
-  const entry = useSheetQueue((state) => state.entries[0]);
+  const entry = useSheetQueue(getVisibleEntry);
   return entry ? <PresentedSheet entry={entry} key={entry.id} /> : null;
 }
 

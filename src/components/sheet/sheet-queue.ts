@@ -8,8 +8,30 @@ export interface SheetEntry {
   onDismissed: () => void;
 }
 
-/** iOS refuses to present a sheet while another is on screen, so only the first entry shows. */
-export const useSheetQueue = create<{ entries: SheetEntry[] }>(() => ({ entries: [] }));
+interface SheetQueue {
+  entries: SheetEntry[];
+  /** The number of other presentations on screen, such as the photo picker. */
+  pauseCount: number;
+}
+
+export const useSheetQueue = create<SheetQueue>(() => ({ entries: [], pauseCount: 0 }));
+
+/** iOS refuses to present a sheet over another presentation, so at most the first entry shows. */
+export function getVisibleEntry({ entries, pauseCount }: SheetQueue): SheetEntry | undefined {
+  return pauseCount === 0 ? entries[0] : undefined;
+}
+
+/** Keeps sheets in the queue until the returned function is called. */
+export function pauseSheets(): () => void {
+  useSheetQueue.setState(({ pauseCount }) => ({ pauseCount: pauseCount + 1 }));
+  return () => useSheetQueue.setState(({ pauseCount }) => ({ pauseCount: pauseCount - 1 }));
+}
+
+/** `present` shows a system screen, and settles when that screen has closed. */
+export function pauseSheetsDuring<Result>(present: () => Promise<Result>): Promise<Result> {
+  const resumeSheets = pauseSheets();
+  return present().finally(resumeSheets);
+}
 
 let nextSheetId = 0;
 
@@ -21,8 +43,10 @@ export function removeSheet(id: number): void {
 }
 
 function closeSheet(id: number): void {
-  const [visibleEntry, ...queuedEntries] = useSheetQueue.getState().entries;
+  const queue = useSheetQueue.getState();
+  const visibleEntry = getVisibleEntry(queue);
   if (visibleEntry?.id !== id) return removeSheet(id);
+  const queuedEntries = queue.entries.slice(1);
   useSheetQueue.setState({ entries: [{ ...visibleEntry, isClosing: true }, ...queuedEntries] });
 }
 

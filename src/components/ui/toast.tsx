@@ -9,6 +9,7 @@ import { toFailure } from '@/domain/failure';
 import { createStylesHook } from '@/theme/theme';
 import { radii, sizes, spacing } from '@/theme/tokens';
 
+import { getVisibleEntry, useSheetQueue } from '../sheet/sheet-queue';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -37,8 +38,9 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** Announces and expires toasts. A sheet covers this view, so an open one shows them itself. */
 export function ToastHost(): ReactNode {
-  const styles = useStyles();
+  const isSheetOpen = useSheetQueue((queue) => getVisibleEntry(queue)?.isClosing === false);
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
 
@@ -52,9 +54,16 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  return isSheetOpen ? null : <ToastBanner top={insets.top + 60} />;
+}
+
+export function ToastBanner({ top }: { top: number }): ReactNode {
+  const styles = useStyles();
+  const toast = useToastStore((state) => state.toast);
+
   if (!toast) return null;
   return (
-    <View style={[styles.layer, { top: insets.top + 60 }]}>
+    <View style={[styles.layer, { top }]}>
       <Animated.View entering={FadeInUp.duration(160)} style={styles.frame}>
         <Touchable
           accessibilityHint="Dismisses this message"

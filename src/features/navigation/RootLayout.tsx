@@ -1,10 +1,12 @@
 import { Stack, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { SheetHost } from '@/components/sheet/sheet-host';
+import { pauseSheets } from '@/components/sheet/sheet-queue';
 import { ToastHost } from '@/components/ui/toast';
 import { useIsTabletLayout } from '@/components/ui/use-is-tablet-layout';
 import { ConversationListScreen } from '@/features/conversation-list/ConversationListScreen';
+import { useImageViewerState } from '@/features/photos/image-viewer-state';
 import { ImageViewerHost } from '@/features/photos/ImageViewerHost';
 import { useActiveSiteSync } from '@/runtime/use-active-site-sync';
 
@@ -20,6 +22,9 @@ export function RootLayout(): ReactNode {
   const pathname = usePathname();
   const isTabletLayout = useIsTabletLayout();
   const isSidebarCollapsed = useSidebarState((state) => state.isCollapsed);
+  const isImageViewerOpen = useImageViewerState((state) => state.uri !== null);
+
+  useEffect(() => (isImageViewerOpen ? pauseSheets() : undefined), [isImageViewerOpen]);
 
   const conversationId = CHAT_PATH_PATTERN.exec(pathname)?.[1];
   const hasInsetCard = isTabletLayout && !FULL_SCREEN_PATHS.includes(pathname);
