@@ -3,11 +3,12 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { createStylesHook, useTheme } from '@/theme/theme';
+import { createStylesHook } from '@/theme/theme';
 import { radii, sizes, spacing, typography } from '@/theme/tokens';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { useInputColors } from './use-input-colors';
 
 interface SearchFieldProps {
   value: string;
@@ -18,20 +19,18 @@ interface SearchFieldProps {
 }
 
 export function SearchField(props: SearchFieldProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const styles = useStyles();
   return (
     <View style={styles.field}>
       <Icon color="textSecondary" icon={Search} size={18} />
       <TextInput
         {...props}
+        {...inputColors}
         aria-label={props.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.textSecondary}
         returnKeyType="search"
-        selectionColor={colors.accent}
         style={styles.input}
       />
       {props.value !== '' && (

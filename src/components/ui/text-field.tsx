@@ -1,10 +1,12 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { createStylesHook, useTheme } from '@/theme/theme';
+import { createStylesHook } from '@/theme/theme';
 import { radii, spacing, typography } from '@/theme/tokens';
 
 import { Text } from './text';
+import { useErrorAnnouncement } from './use-error-announcement';
+import { useInputColors } from './use-input-colors';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -16,22 +18,16 @@ interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField({ label, hint, error, trailing, ...props }: TextFieldProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const inputColors = useInputColors();
   const styles = useStyles();
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text aria-hidden color="textSecondary" variant="captionStrong">
         {label}
       </Text>
       <View style={[styles.box, !!error && styles.invalid]}>
-        <TextInput
-          aria-label={label}
-          keyboardAppearance={scheme}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
-          {...props}
-          style={styles.input}
-        />
+        <TextInput aria-label={label} {...inputColors} {...props} style={styles.input} />
         {trailing}
       </View>
       {!!error && (

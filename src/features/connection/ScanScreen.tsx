@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 
 import { showFailure } from '@/components/ui/toast';
+import { useErrorAnnouncement } from '@/components/ui/use-error-announcement';
 import { parseConnectionCode } from '@/domain/connection-code';
 import {
   applyCode,
@@ -27,6 +28,7 @@ export function ScanScreen(): ReactNode {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [form, setForm] = useState<ConnectionForm>({ address: '', code: '' });
   const [errors, setErrors] = useState<ConnectionFormErrors>({});
+  useErrorAnnouncement(failure && `${failure.title}. ${failure.detail}`);
 
   function changeForm(changedForm: ConnectionForm): void {
     setForm(changedForm);

@@ -73,7 +73,12 @@ export function ScanView(props: ScanViewProps): ReactNode {
     <View style={[styles.screen, { backgroundColor: cameraTheme.colors.backgroundControl }]}>
       <ThemeContext value={cameraTheme}>
         <View style={StyleSheet.absoluteFill}>{props.camera}</View>
-        <View style={[styles.header, { paddingTop: insets.top }]}>
+        <View
+          style={[
+            styles.header,
+            { paddingLeft: insets.left, paddingRight: insets.right, paddingTop: insets.top },
+          ]}
+        >
           <ScreenHeader
             leading={<IconButton icon={X} label="Close" onPress={props.onClose} />}
             title="Connect a site"

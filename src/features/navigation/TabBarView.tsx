@@ -3,7 +3,7 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
@@ -18,6 +18,9 @@ const TABS = [
   { path: '/extensions', label: 'Extensions', icon: Blocks },
   { path: '/settings', label: 'Settings', icon: Settings2 },
 ] as const;
+
+/** iOS has no trait for the `tab` role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export type TabPath = (typeof TABS)[number]['path'];
 
@@ -35,7 +38,11 @@ export function TabBarView(props: TabBarViewProps): ReactNode {
   return (
     <View
       role="tablist"
-      style={[styles.bar, props.isGrouped && styles.grouped, { paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        props.isGrouped && styles.grouped,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left },
+      ]}
     >
       {tabs.map(({ path, label, icon }) => {
         const isSelected = path === props.activePath;
@@ -47,7 +54,7 @@ export function TabBarView(props: TabBarViewProps): ReactNode {
             aria-selected={isSelected}
             key={path}
             onPress={() => props.onSelect(path)}
-            role="tab"
+            role={TAB_ROLE}
             style={styles.tab}
           >
             <Icon color={color} icon={icon} size={22} />
