@@ -46,7 +46,9 @@ export function createMutatingCall(
   args: JsonObject,
   overrides: Partial<ToolCall> = {},
 ): ToolCall {
-  return createReadCall(tool, args, { mutating: true, status: 'awaiting', ...overrides });
+  const { status = 'awaiting' } = overrides;
+  const jobId = status === 'awaiting' || status === 'rejected' ? null : 'job';
+  return createReadCall(tool, args, { mutating: true, status, jobId, ...overrides });
 }
 
 export function createSiteTool(name: string, overrides: Partial<SiteTool> = {}): SiteTool {

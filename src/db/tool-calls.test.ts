@@ -49,12 +49,20 @@ test('an outcome found later replaces unknown in the call and its copies', async
   expect([await readLastCall(), await readLastCall(branchId)]).toMatchObject([OUTCOME, OUTCOME]);
 });
 
-test('an outcome never overwrites a rejection', async () => {
+test('a failure never overwrites a rejection', async () => {
+  const id = await seedToolCall(database, turn, { status: 'rejected', rejectionReason: 'user' });
+
+  await recordToolOutcome(database, id, { ...OUTCOME, status: 'failed' });
+
+  expect((await readLastCall()).status).toBe('rejected');
+});
+
+test('a rejected call that the site ran anyway is stored as done, without a job', async () => {
   const id = await seedToolCall(database, turn, { status: 'rejected', rejectionReason: 'user' });
 
   await recordToolOutcome(database, id, OUTCOME);
 
-  expect((await readLastCall()).status).toBe('rejected');
+  expect(await readLastCall()).toMatchObject({ status: 'done', jobId: null });
 });
 
 test('Undo in a branch marks the original call too', async () => {

@@ -10,7 +10,6 @@ const { originalId, originId: _originId, ...toolCallColumns } = getTableColumns(
 
 const REQUEST_ORDER = sql`tool_calls.rowid`;
 
-/** A decision or an outcome that is already known is never overwritten. */
 const STATUSES_WITHOUT_OUTCOME: ToolCallStatus[] = ['running', 'awaiting', 'approved', 'unknown'];
 
 /** Matches a call and its copies in branched conversations. */
@@ -60,17 +59,23 @@ export async function findAwaitingToolCall(
   return call ?? null;
 }
 
-/** Also updates the call's copies. Does nothing for a call that is done, failed or rejected. */
+/**
+ * Also updates the call's copies. Keeps an outcome that is already known, and keeps a rejection
+ * unless the site ran the call regardless.
+ */
 export async function recordToolOutcome(
   database: Database,
   id: string,
   outcome: ToolOutcome,
 ): Promise<void> {
+  const replaceableStatuses = STATUSES_WITHOUT_OUTCOME.concat(
+    outcome.status === 'done' ? 'rejected' : [],
+  );
   await database.write(['messages'], (session) =>
     session
       .update(toolCalls)
       .set(outcome)
-      .where(and(matchCopiesOf(id), inArray(toolCalls.status, STATUSES_WITHOUT_OUTCOME))),
+      .where(and(matchCopiesOf(id), inArray(toolCalls.status, replaceableStatuses))),
   );
 }
 

@@ -3,3 +3,18 @@ export type JsonValue = string | number | boolean | null | JsonValue[] | JsonObj
 export interface JsonObject {
   [key: string]: JsonValue;
 }
+
+/** Returns undefined when `text` is not JSON. */
+export function parseJson(text: string): JsonValue | undefined {
+  try {
+    return JSON.parse(text) as JsonValue;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Sites and models send objects and arrays either as they are or encoded in a string. */
+export function decodeJson(value: JsonValue | undefined): JsonValue {
+  const isEncoded = typeof value === 'string' && /^\s*[[{]/.test(value);
+  return (isEncoded ? parseJson(value) : undefined) ?? value ?? null;
+}

@@ -10,12 +10,15 @@ export interface SiteTool {
   unavailableReason: string | null;
 }
 
-/** A call as the model made it. */
-export interface ToolRequest {
-  /** Unique within one reply. */
-  callId: string;
+export interface ToolInvocation {
   tool: string;
   args: JsonObject;
+}
+
+/** A call as the model made it. */
+export interface ToolRequest extends ToolInvocation {
+  /** Unique within one reply. */
+  callId: string;
   mutating: boolean;
 }
 
@@ -50,7 +53,7 @@ export interface ToolCall {
   result: JsonValue;
   isPartial: boolean;
   rejectionReason: RejectionReason | null;
-  /** Stored with the approval, before the call is sent. */
+  /** Stored with the approval, before the call is sent. Null for a call that had none. */
   jobId: string | null;
   /** An identical call already ran, or may have run, in this conversation or its origin. */
   isRepeat: boolean;

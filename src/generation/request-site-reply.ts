@@ -6,6 +6,7 @@ import { selectExtensions } from '@/domain/extension-selection';
 import { FailureError } from '@/domain/failure';
 import type { BranchMessage } from '@/domain/message';
 import type { ServerModel } from '@/domain/model';
+import { getToolsUnavailableReason } from '@/domain/tools/tool-availability';
 import type { SitePromptMessage } from '@/site/site-client';
 
 import { uploadPhotos } from './photo-uploads';
@@ -71,12 +72,14 @@ export function requestSiteReply(context: ReplyContext): Promise<void> {
     const uploads = await uploadPhotos(context, client, photos);
     if (listener.signal.aborted) return;
 
+    const toolContext = { scope: conversation.scope, model, tools: catalog.tools };
+    const canUseTools = getToolsUnavailableReason(toolContext) === null;
     const request = {
       conversationId: conversation.id,
       remoteId: conversation.remoteId,
       modelId: model.id,
       messages: messages.map((message) => toSiteMessage(message, uploads)),
-      toolsEnabled: conversation.toolsEnabled && model.supportsTools && !isImageRequest,
+      toolsEnabled: conversation.toolsEnabled && canUseTools && !isImageRequest,
       extensionIds,
       isImageRequest,
     };

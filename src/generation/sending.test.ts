@@ -2,6 +2,7 @@ import { switchSibling } from '@/db/branch';
 import { branchConversation, findConversation } from '@/db/conversations';
 import { listDraftAttachments } from '@/db/draft-attachments';
 import { readDraftText, saveDraftText } from '@/db/drafts';
+import { readCatalog, saveCatalog } from '@/db/site-catalog';
 import { MAX_PROMPT_MESSAGE_COUNT } from '@/domain/prompt';
 import { launchManualApp, type ManualApp, TEXT_MODEL } from '@dev/testing/generation/manual-app';
 import {
@@ -205,6 +206,15 @@ describe('the request', () => {
     const replies = [await app.site.takeReply(), await app.site.takeReply()];
 
     expect(replies.map(({ request }) => request.toolsEnabled)).toEqual([true, false]);
+  });
+
+  test('has no tools while the chat shows them as unavailable', async () => {
+    const catalog = await readCatalog(app.database, SITE_ID);
+    await saveCatalog(app.database, SITE_ID, { ...catalog, tools: [], pluginVersion: '4.0.0' });
+
+    await app.sendText('A', { toolsEnabled: true });
+
+    expect((await app.site.takeReply()).request.toolsEnabled).toBe(false);
   });
 
   test('drops an extension that the site no longer has, and says so', async () => {

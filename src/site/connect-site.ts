@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { saveSite } from '@/db/site-catalog';
 import { listSites } from '@/db/sites';
 import type { ConnectionCode } from '@/domain/connection-code';
@@ -5,8 +7,11 @@ import { FailureError } from '@/domain/failure';
 import { formatSiteAddress, type Site } from '@/domain/site';
 
 import type { SiteAccess, SiteDependencies } from './site-access';
-import type { SiteClient, SiteConnection } from './site-client';
+import type { SiteCatalog, SiteClient, SiteConnection } from './site-client';
 import { connectWithCode, createSiteClient } from './site-protocols';
+
+/** Two scans of one site must not both find it missing. */
+const storeMutex = new Mutex();
 
 /**
  * Revokes a credential that the site issued to this device when it paired. A token that came in
@@ -23,11 +28,10 @@ async function revokeIssuedCredential(
 async function storeConnection(
   dependencies: SiteDependencies,
   connection: SiteConnection & Pick<Site, 'protocol'>,
-  client: SiteClient,
+  catalog: SiteCatalog,
 ): Promise<{ site: Site; replacedSite: Site | undefined }> {
   const { database, secureStore, createId } = dependencies;
   const { token, ...account } = connection.credentials;
-  const catalog = await client.fetchCatalog();
   const replacedSite = (await listSites(database)).find(
     (site) => site.baseUrl === account.baseUrl && site.username === account.username,
   );
@@ -69,12 +73,15 @@ export async function connectSite(
   }
   const connection = { ...(await connectWithCode(code, dependencies)), protocol: code.protocol };
   const client = createSiteClient(code.protocol, connection.credentials, dependencies);
-  const { site, replacedSite } = await storeConnection(dependencies, connection, client).catch(
-    async (error: unknown) => {
+  const { site, replacedSite } = await client
+    .fetchCatalog()
+    .then((catalog) =>
+      storeMutex.runExclusive(() => storeConnection(dependencies, connection, catalog)),
+    )
+    .catch(async (error: unknown) => {
       await revokeIssuedCredential(connection.credentials.credentialId, client);
       throw error;
-    },
-  );
+    });
   if (replacedSite) {
     await revokeIssuedCredential(replacedSite.credentialId, await access.deleteToken(replacedSite));
   }

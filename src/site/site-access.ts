@@ -33,6 +33,12 @@ const MISSING_TOKEN_FAILURE: Failure = {
   detail: 'Its sign-in is no longer on this device. Scan a new code to reconnect.',
 };
 
+const REPLACED_TOKEN_FAILURE: Failure = {
+  kind: 'interrupted',
+  title: 'The site was reconnected',
+  detail: 'A new code replaced the sign-in that this request used. Try again.',
+};
+
 /** The only reader of stored tokens. */
 export function createSiteAccess(dependencies: SiteDependencies): SiteAccess {
   const { database, secureStore, network } = dependencies;
@@ -58,9 +64,12 @@ export function createSiteAccess(dependencies: SiteDependencies): SiteAccess {
         if (!client) throw new FailureError(MISSING_TOKEN_FAILURE);
         return await operation(client, site);
       } catch (error) {
-        if (isFailureKind(error, 'credentialRejected')) {
-          await markCredentialRejected(database, site.tokenRef);
+        if (!isFailureKind(error, 'credentialRejected')) throw error;
+        const currentSite = await findSite(database, siteId);
+        if (currentSite && currentSite.tokenRef !== site.tokenRef) {
+          throw new FailureError(REPLACED_TOKEN_FAILURE, { cause: error });
         }
+        await markCredentialRejected(database, site.tokenRef);
         throw error;
       }
     },

@@ -31,9 +31,11 @@ export interface SiteRegistry {
 }
 
 export async function createSiteRegistry(dependencies: SiteDependencies): Promise<SiteRegistry> {
-  const { database, keyValueStore, network } = dependencies;
+  const { database, keyValueStore, network, createId } = dependencies;
   const access = createSiteAccess(dependencies);
   const syncListeners = new Set<(siteId: string) => void>();
+  /** A newer sync, a new scan or a removal supersedes a sync, whose result is then discarded. */
+  const latestSyncIds = new Map<string, string>();
   const syncFailures = createStore<Record<string, Failure | undefined>>(() => ({}));
 
   async function resolveScope(preferredScope: Scope | null): Promise<Scope> {
@@ -70,20 +72,24 @@ export async function createSiteRegistry(dependencies: SiteDependencies): Promis
 
     async connectSite(code) {
       const site = await connectSite(dependencies, access, code);
+      latestSyncIds.delete(site.id);
       await setActiveScope(site.id);
       reportSync(site.id);
       return site;
     },
 
     async syncSite(siteId) {
+      const syncId = createId();
+      latestSyncIds.set(siteId, syncId);
+      const isLatest = (): boolean => latestSyncIds.get(siteId) === syncId;
       try {
         const catalog = await access.callSite(siteId, (client) => client.fetchCatalog());
-        await saveCatalog(database, siteId, catalog);
+        if (isLatest()) await saveCatalog(database, siteId, catalog);
       } catch (error) {
-        syncFailures.setState({ [siteId]: toFailure(error) });
+        if (isLatest()) syncFailures.setState({ [siteId]: toFailure(error) });
         throw error;
       }
-      reportSync(siteId);
+      if (isLatest()) reportSync(siteId);
     },
 
     onSiteSynced(listener) {
@@ -92,6 +98,7 @@ export async function createSiteRegistry(dependencies: SiteDependencies): Promis
     },
 
     async disconnectSite(site) {
+      latestSyncIds.delete(site.id);
       const client = await access.deleteToken(site);
       await deleteSite(database, site.id);
       await setActiveScope(await resolveScope(activeScope.getState().scope));

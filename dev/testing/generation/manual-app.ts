@@ -15,6 +15,7 @@ import type {
 } from '@/site/site-client';
 
 import { createTestServices } from '../test-services';
+import { createSiteTool } from '../tool-call-fixtures';
 import { SERVER_MODEL, SITE_ID } from './seed-data';
 import {
   type LaunchOptions,
@@ -56,7 +57,7 @@ const CATALOG: StoredCatalog = {
     supportsVision: model === SERVER_MODEL,
     supportsTools: model === SERVER_MODEL,
   })),
-  tools: [],
+  tools: [createSiteTool('wp_get_post')],
   extensions: [
     {
       id: 'recipes',

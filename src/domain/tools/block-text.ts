@@ -1,5 +1,5 @@
-import type { JsonValue } from '../json';
-import { decodeJson, isJsonObject } from './json-values';
+import { decodeJson, type JsonValue } from '../json';
+import { isJsonObject } from './json-values';
 
 /** The keys of a block specification that hold text or further blocks. */
 const TEXT_KEYS = [

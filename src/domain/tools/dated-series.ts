@@ -2,8 +2,8 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { JsonObject, JsonValue } from '../json';
-import { decodeJson, isJsonObject } from './json-values';
+import { decodeJson, type JsonObject, type JsonValue } from '../json';
+import { isJsonObject } from './json-values';
 import { formatIdentifier, splitIdentifier } from './visible-text';
 
 export interface SeriesPoint {

@@ -1,17 +1,7 @@
-import type { JsonObject, JsonValue } from '../json';
+import { decodeJson, type JsonObject, type JsonValue } from '../json';
 
 export function isJsonObject(value: JsonValue | undefined): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
-}
-
-/** Sites and models send objects and arrays either as they are or encoded in a string. */
-export function decodeJson(value: JsonValue | undefined): JsonValue {
-  if (typeof value !== 'string' || !/^\s*[[{]/.test(value)) return value ?? null;
-  try {
-    return JSON.parse(value) as JsonValue;
-  } catch {
-    return value;
-  }
 }
 
 export function readObject(value: JsonValue | undefined): JsonObject {

@@ -1,8 +1,9 @@
 import type { JsonObject } from '../json';
 import type { Post } from '../post';
+import type { ToolInvocation } from '../tool-call';
 import { extractBlockText, extractMarkupText, removeStructuralMarkup } from './block-text';
 import { readFlag, readObject, readObjects, readText } from './json-values';
-import { type PostOperation, readPostOperation, type ToolInvocation } from './post-operation';
+import { type PostOperation, readPostOperation } from './post-operation';
 import { formatStatus, readKey } from './post-status';
 import { formatIdentifier, formatInlineText } from './visible-text';
 

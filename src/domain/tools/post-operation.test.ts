@@ -42,11 +42,11 @@ describe('readPostOperation', () => {
   });
 
   test('lets schedule_for override the status', () => {
-    const args = { ID: 7, fields: { post_status: 'draft' }, schedule_for: '2027-02-01 09:00' };
+    const args = { ID: 7, fields: { post_status: 'draft' }, schedule_for: '2099-02-01 09:00' };
 
     expect(readUpdate(args)).toMatchObject({
       status: 'future',
-      fields: { post_date: '2027-02-01 09:00' },
+      fields: { post_date: '2099-02-01 09:00' },
     });
   });
 

@@ -1,9 +1,10 @@
-import type { JsonObject } from '../json';
-import type { ToolRequest } from '../tool-call';
-import { readFlag, readObject } from './json-values';
-import { readStatus } from './post-status';
+import { isFuture } from 'date-fns/isFuture';
+import { parseISO } from 'date-fns/parseISO';
 
-export type ToolInvocation = Pick<ToolRequest, 'tool' | 'args'>;
+import type { JsonObject, JsonValue } from '../json';
+import type { ToolInvocation } from '../tool-call';
+import { readFlag, readObject, readText } from './json-values';
+import { readKey, readStatus } from './post-status';
 
 /** What a call does to one post, whichever of the accepted argument forms it uses. */
 export interface PostOperation {
@@ -56,6 +57,16 @@ export function readPostId({ tool, args }: ToolInvocation): number | null {
   return Number.isSafeInteger(postId) && postId > 0 ? postId : null;
 }
 
+/** WordPress publishes a `future` post at once, unless `schedule_for` gives it a later date. */
+function resolveSchedule(status: string, scheduledDate?: JsonValue): string {
+  return status === 'future' && !isFuture(parseISO(readText(scheduledDate))) ? 'publish' : status;
+}
+
+/** An update loses its tags and percent-encoded octets first, so `<b>trash</b>` is `trash`. */
+function readUpdatedStatus(value: JsonValue): string {
+  return readKey(readText(value).replace(/<[^>]*>|%[\da-f]{2}/gi, '')) || readStatus(value);
+}
+
 /** `fields` wins over the top level, `schedule_for` over both, and an id in `fields` is ignored. */
 function readUpdate(args: JsonObject, postId: number | null): PostOperation {
   const mergedFields: JsonObject = {
@@ -67,7 +78,10 @@ function readUpdate(args: JsonObject, postId: number | null): PostOperation {
     }),
   };
   const { ID: _ignoredId, post_status: rawStatus, ...fields } = mergedFields;
-  const status = rawStatus === undefined ? null : readStatus(rawStatus);
+  const status =
+    rawStatus === undefined
+      ? null
+      : resolveSchedule(readUpdatedStatus(rawStatus), args.schedule_for);
   return { type: status === 'trash' ? 'trash' : 'update', postId, status, fields };
 }
 
@@ -78,7 +92,8 @@ export function readPostOperation(invocation: ToolInvocation): PostOperation | n
 
   if (tool === 'wp_create_post') {
     const fields = pickFields(args, CREATE_FIELDS);
-    return { type: 'create', postId: null, status: readStatus(args.post_status), fields };
+    const status = resolveSchedule(readStatus(args.post_status));
+    return { type: 'create', postId: null, status, fields };
   }
   if (tool === 'wp_update_post') return readUpdate(args, postId);
   if (tool === 'wp_delete_post') {

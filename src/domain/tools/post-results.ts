@@ -1,6 +1,6 @@
-import type { JsonObject, JsonValue } from '../json';
+import { decodeJson, type JsonObject, type JsonValue } from '../json';
 import type { ToolCall } from '../tool-call';
-import { decodeJson, readObject, readObjects, readText } from './json-values';
+import { readObject, readObjects, readText } from './json-values';
 import { readPostId, readPostOperation } from './post-operation';
 
 /** A post as a reply's calls last saw it or left it. */

@@ -7,7 +7,11 @@ test.each<[string, JsonObject, string]>([
   ['wp_create_post', { post_title: 'Soup' }, 'Save “Soup” as a draft'],
   ['wp_create_post', { post_title: 'Soup', post_status: 'publish' }, 'Publish “Soup”'],
   ['wp_update_post', { ID: 7, post_status: 'publish', post_title: 'Soup' }, 'Publish “Menu”'],
-  ['wp_update_post', { ID: 7, schedule_for: '2027-02-01' }, 'Schedule “Menu”'],
+  ['wp_update_post', { ID: 7, schedule_for: '2099-02-01' }, 'Schedule “Menu”'],
+  ['wp_update_post', { ID: 7, schedule_for: '2024-02-01 09:00:00' }, 'Publish “Menu”'],
+  ['wp_update_post', { ID: 7, post_status: 'future', post_date: '2099-02-01' }, 'Publish “Menu”'],
+  ['wp_create_post', { post_title: 'Soup', post_status: 'future' }, 'Publish “Soup”'],
+  ['wp_update_post', { ID: 7, post_status: '<b>trash</b>' }, 'Move “Menu” to the trash'],
   ['wp_update_post', { ID: 7, post_status: 'trash' }, 'Move “Menu” to the trash'],
   ['wp_alter_post', { ID: 7 }, 'Update “Menu”'],
   ['wp_delete_post', { ID: 7, force: true }, 'Delete “Menu” permanently'],
@@ -34,6 +38,7 @@ test.each<[string, JsonObject, string]>([
 
 test.each([
   ['draft', 'Unpublish “Menu”'],
+  ['private', 'Unpublish “Menu”'],
   ['publish', 'Update “Menu”'],
 ])('setting a published post to %s is summarised as %s', (status, expected) => {
   const call = { tool: 'wp_update_post', args: { ID: 7, post_status: status }, mutating: true };

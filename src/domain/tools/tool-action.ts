@@ -106,7 +106,7 @@ function describePostOperation(operation: PostOperation, post: PostContext): Too
   const becomesDraft = newStatus !== null && isDraftStatus(newStatus);
   if (type === 'create' && becomesDraft) return createAction('draft', 'save', `${name} as a draft`);
   if (type === 'create') return createAction('edit', 'create', name);
-  const isUnpublished = becomesDraft && post.status === 'publish';
+  const isUnpublished = post.status === 'publish' && (becomesDraft || newStatus === 'private');
   return createAction('edit', isUnpublished ? 'unpublish' : 'update', name);
 }
 

@@ -21,10 +21,11 @@ test.each([
   ['a device chat', { scope: DEVICE_SCOPE }, 'never connect to a site'],
   ['an on-device model', { model: null }, 'Only your site’s models'],
   ['a model without tool support', { model: { ...MODEL, supportsTools: false } }, 'Sonnet can’t'],
+  ['a site without tools', { tools: [] }, 'offers no tools'],
   [
     'a site without a runnable tool',
     { tools: [createSiteTool('x', { unavailableReason: 'Unlabelled.' })] },
-    'offers no tools',
+    'Unlabelled.',
   ],
 ])('%s has its own reason', (_name, overrides, expected) => {
   expect(getToolsUnavailableReason({ ...CONTEXT, ...overrides })).toContain(expected);

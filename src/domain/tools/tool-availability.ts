@@ -17,8 +17,10 @@ export function selectAvailableTools(tools: SiteTool[]): SiteTool[] {
 export function getToolsUnavailableReason({ scope, model, tools }: ToolContext): string | null {
   if (scope === DEVICE_SCOPE) return 'Chats on this device never connect to a site.';
   if (!model) return 'Only your site’s models can use its tools. Pick one of them.';
+  const [firstTool] = tools;
+  if (!firstTool) return 'This site offers no tools. Turn on MCP in AI Engine’s settings.';
   if (selectAvailableTools(tools).length === 0) {
-    return 'This site offers no tools. Turn on MCP in AI Engine’s settings.';
+    return `None of this site’s tools can run. ${firstTool.unavailableReason}`;
   }
   if (!model.supportsTools) return `${model.name} can’t use tools. Pick another model.`;
   return null;

@@ -40,3 +40,10 @@ test('a failed call quotes the site’s reason', () => {
 test('a partial result is noted', () => {
   expect(describePublishCall({ status: 'done', isPartial: true }).note).toContain('only part');
 });
+
+test('a change that ran without an approval is not labelled as approved', () => {
+  expect(describePublishCall({ status: 'done', jobId: null })).toMatchObject({
+    title: 'Published post 7',
+    statusLabel: 'Not approved',
+  });
+});

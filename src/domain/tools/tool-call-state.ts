@@ -4,7 +4,7 @@ import type { ToolAction } from './tool-action';
 import { formatInlineText } from './visible-text';
 
 export type ToolCallPhase =
-  'awaiting' | 'inProgress' | 'done' | 'undone' | 'rejected' | 'failed' | 'unknown';
+  'awaiting' | 'inProgress' | 'done' | 'unapproved' | 'undone' | 'rejected' | 'failed' | 'unknown';
 
 /** A stored call as its row and its details sheet word it. */
 export interface ToolCallState {
@@ -28,6 +28,10 @@ const REJECTION_NOTES: Record<RejectionReason, string | null> = {
 function describeDoneCall(call: ToolCall, title: string): ToolCallState {
   const note = call.isPartial ? 'The site sent only part of the result.' : null;
   if (call.isUndone) return { phase: 'undone', title, statusLabel: 'Undone', note };
+  if (call.mutating && call.jobId === null) {
+    const note = 'The site ran this without your approval.';
+    return { phase: 'unapproved', title, statusLabel: 'Not approved', note };
+  }
   return { phase: 'done', title, statusLabel: call.mutating ? 'Approved' : 'Done', note };
 }
 

@@ -1,9 +1,11 @@
-import { readObject } from './json-values';
-import { type PostOperation, readPostOperation, type ToolInvocation } from './post-operation';
+import type { JsonObject } from '../json';
+import type { ToolInvocation } from '../tool-call';
+import { readFlag, readObject, readObjects, readText } from './json-values';
+import { type PostOperation, readPostOperation } from './post-operation';
 import { isDraftStatus, isPublicStatus, readKey } from './post-status';
 import { splitIdentifier } from './visible-text';
 
-/** `destructive`: the site's annotation is all that is known about the tool. */
+/** `destructive`: the tool can overwrite data, and what it overwrites is not known. */
 export type ToolRisk = 'draft' | 'site' | 'public' | 'settings' | 'destructive' | 'delete';
 
 export const RISK_LABELS: Record<ToolRisk, string> = {
@@ -24,7 +26,13 @@ interface RiskContext {
 
 const DELETE_WORD = /^(delete|remove|trash|erase|purge|destroy|uninstall)$/;
 const SETTINGS_WORD = /^(option|setting|user|role|plugin|theme|core|redirect|maintenance)s?$/;
-const PUBLIC_WORD = /^(publish|future|menu|widget|template|style|comment)s?$/;
+const OVERWRITE_WORD = /^(undo|restore|revert|reset)$/;
+const PUBLIC_WORD = /^(publish|future|share|menu|widget|template|style|comment)s?$/;
+
+/** Arguments whose value selects what a tool does. */
+const ACTION_KEYS = ['action', 'op', 'task', 'status', 'post_status', 'comment_approved'];
+/** Arguments that add an action when they are set. */
+const ACTION_FLAGS = ['remove', 'share'];
 
 function assessPostRisk(operation: PostOperation, currentStatus: string | null): ToolRisk {
   if (operation.type === 'delete' || operation.status === 'trash') return 'delete';
@@ -39,16 +47,20 @@ function assessPostRisk(operation: PostOperation, currentStatus: string | null):
   return isArticle && staysDraft ? 'draft' : 'site';
 }
 
+function listActionWords(args: JsonObject): string[] {
+  return [args, readObject(args.fields), ...readObjects(args.operations)].flatMap((values) => [
+    ...ACTION_KEYS.flatMap((key) => splitIdentifier(readText(values[key])).map(readKey)),
+    ...ACTION_FLAGS.filter((flag) => readFlag(values[flag])),
+  ]);
+}
+
 /** The words of the name and of the arguments that select an action can only raise the risk. */
 function assessOtherRisk({ tool, args }: ToolInvocation, isDestructive: boolean): ToolRisk {
-  const actionWords = [args, readObject(args.fields)]
-    .flatMap((values) => [values.action, values.status, values.post_status])
-    .map(readKey);
-  const words = [...splitIdentifier(tool), ...actionWords];
+  const words = [...splitIdentifier(tool), ...listActionWords(args)];
 
   if (words.some((word) => DELETE_WORD.test(word))) return 'delete';
   if (words.some((word) => SETTINGS_WORD.test(word))) return 'settings';
-  if (isDestructive) return 'destructive';
+  if (isDestructive || words.some((word) => OVERWRITE_WORD.test(word))) return 'destructive';
   return words.some((word) => PUBLIC_WORD.test(word)) ? 'public' : 'site';
 }
 

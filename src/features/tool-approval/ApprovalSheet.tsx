@@ -19,7 +19,8 @@ function ApprovalSheet({ call, scope }: { call: ToolCall; scope: Scope }): React
     <ApprovalView
       {...decision}
       call={call}
-      isDestructive={tool?.isDestructive ?? false}
+      // The site can add a tool after the last sync, and then its annotation is not known.
+      isDestructive={tool?.isDestructive ?? true}
       siteAddress={site ? formatSiteAddress(site.baseUrl) : 'your site'}
     />
   );

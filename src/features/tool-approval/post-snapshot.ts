@@ -18,14 +18,20 @@ const MISSING_POST_FAILURE: Failure = {
   detail: 'Your site reports no post or page with this ID.',
 };
 
+const UNNAMED_POST_FAILURE: Failure = {
+  kind: 'invalidInput',
+  title: 'No clear post ID',
+  detail: 'Quoin can’t tell which post your site would change.',
+};
+
 export async function fetchPostSnapshot(
   callSite: CallSite,
   scope: Scope,
   postId: number | null,
 ): Promise<PostSnapshot> {
+  if (postId === null) return { post: null, failure: UNNAMED_POST_FAILURE };
   try {
-    const post =
-      postId === null ? null : await callSite(scope, (client) => client.fetchPost(postId));
+    const post = await callSite(scope, (client) => client.fetchPost(postId));
     return { post, failure: post ? null : MISSING_POST_FAILURE };
   } catch (error) {
     return { post: null, failure: toFailure(error) };

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 import type { Failure } from '@/domain/failure';
+import { decodeJson } from '@/domain/json';
 import type { ToolCall } from '@/domain/tool-call';
-import { decodeJson } from '@/domain/tools/json-values';
 import { describeAction } from '@/domain/tools/tool-action';
 import { describeCallState } from '@/domain/tools/tool-call-state';
 

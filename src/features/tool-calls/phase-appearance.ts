@@ -17,6 +17,7 @@ export const PHASE_APPEARANCES: Record<ToolCallPhase, PhaseAppearance> = {
   awaiting: { color: 'textSecondary', icon: Clock },
   inProgress: { color: 'textSecondary', icon: Clock },
   done: { color: 'success', icon: Check },
+  unapproved: { color: 'danger', icon: CircleAlert },
   undone: { color: 'textSecondary', icon: Undo2 },
   rejected: { color: 'textSecondary', icon: X },
   failed: { color: 'danger', icon: CircleAlert },

@@ -1,6 +1,6 @@
 import type { Failure } from '@/domain/failure';
 
-const MAX_SITE_MESSAGE_LENGTH = 300;
+import { formatSiteMessage } from '../http/site-failures';
 
 export const WORKSPACE_OFF_FAILURE: Failure = {
   kind: 'siteSetup',
@@ -25,13 +25,6 @@ export const PAIRING_CODE_EXPIRED_FAILURE: Failure = {
   kind: 'invalidInput',
   title: 'This code has expired or was already used',
   detail: 'A code works once, for five minutes. Show a new one in WordPress and scan that.',
-};
-
-export const HEADER_STRIPPED_FAILURE: Failure = {
-  kind: 'siteSetup',
-  title: 'Your host removes Quoin’s sign-in',
-  detail:
-    'The web server drops the Authorization header before WordPress sees it. Ask your host to pass that header to PHP (on Apache, “CGIPassAuth On”).',
 };
 
 export const APPLICATION_PASSWORDS_OFF_FAILURE: Failure = {
@@ -70,7 +63,11 @@ export const REFUSED_CALL_LIMIT_FAILURE: Failure = {
 
 /** `message` is the plugin's own explanation. */
 export function createSiteRefusal(message: string): Failure {
-  return { kind: 'refused', title: 'The site refused the request', detail: formatMessage(message) };
+  return {
+    kind: 'refused',
+    title: 'The site refused the request',
+    detail: formatSiteMessage(message),
+  };
 }
 
 export function createChatFailure(message: string, isOverLimit: boolean): Failure {
@@ -78,7 +75,7 @@ export function createChatFailure(message: string, isOverLimit: boolean): Failur
     return {
       kind: 'refused',
       title: 'The site’s usage limit is reached',
-      detail: `${formatMessage(message)} Try again later, or raise the limit in AI Engine.`,
+      detail: `${formatSiteMessage(message)} Try again later, or raise the limit in AI Engine.`,
     };
   }
   if (/No environment found|^The model .* is not available/.test(message)) {
@@ -91,13 +88,6 @@ export function createChatFailure(message: string, isOverLimit: boolean): Failur
   return {
     kind: 'model',
     title: 'The model couldn’t answer',
-    detail: `${formatMessage(message)} Try again, pick another model, or check the provider’s key in AI Engine.`,
+    detail: `${formatSiteMessage(message)} Try again, pick another model, or check the provider’s key in AI Engine.`,
   };
-}
-
-/** Returns `message` as a sentence of bounded length. */
-function formatMessage(message: string): string {
-  const text = message.trim();
-  if (text.length > MAX_SITE_MESSAGE_LENGTH) return `${text.slice(0, MAX_SITE_MESSAGE_LENGTH)}…`;
-  return /[.!?]$/.test(text) ? text : `${text}.`;
 }

@@ -7,6 +7,7 @@ import {
   createNotAdministratorError,
   createPluginError,
   CREDENTIAL_REJECTED_FAILURE,
+  HEADER_STRIPPED_FAILURE,
 } from '../http/site-failures';
 import type { SiteResponse } from '../http/site-request';
 import { getStatusFailure } from '../http/status-failure';
@@ -15,7 +16,6 @@ import {
   APPLICATION_PASSWORDS_OFF_FAILURE,
   CHATBOTS_OFF_FAILURE,
   createSiteRefusal,
-  HEADER_STRIPPED_FAILURE,
   MCP_OFF_FAILURE,
   ROUTE_BLOCKED_FAILURE,
   WORKSPACE_OFF_FAILURE,

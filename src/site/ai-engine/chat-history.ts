@@ -1,9 +1,8 @@
 import type { JsonValue } from '@/domain/json';
 import type { MessageRole } from '@/domain/message';
-import type { ToolCallStatus, ToolOutcome } from '@/domain/tool-call';
+import type { ToolCallStatus, ToolInvocation, ToolOutcome } from '@/domain/tool-call';
 
 import type { SitePromptMessage } from '../site-client';
-import type { ToolInvocation } from './mcp';
 
 /** The plugin drops older messages silently. */
 const MAX_HISTORY_LENGTH = 100;

@@ -2,13 +2,14 @@ import { createParser } from 'eventsource-parser';
 import { z } from 'zod';
 
 import { FailureError } from '@/domain/failure';
+import { decodeJson } from '@/domain/json';
 
 import { parsePayload } from '../http/parse-response';
 import { CONNECTION_LOST_FAILURE } from '../http/site-failures';
 import { streamRequest } from '../http/site-request';
 import { createChatFailure } from './ai-engine-failures';
 import { parseRouteResponse } from './call-route';
-import { decodeJsonText, toolArgumentsSchema } from './php-json';
+import { toolArgumentsSchema } from './php-json';
 import { buildSiteRequest, type RestApi } from './rest-api';
 
 const CHAT_ROUTE = 'mwai-ui/v1/chats/submit';
@@ -58,7 +59,7 @@ export async function submitChat(
     if (frame.type === 'error') {
       throw new FailureError(createChatFailure(frame.data, frame.overLimit));
     }
-    if (frame.type === 'end') result = parsePayload(decodeJsonText(frame.data), chatResultSchema);
+    if (frame.type === 'end') result = parsePayload(decodeJson(frame.data), chatResultSchema);
     else onLiveFrame(frame);
   });
 
@@ -83,7 +84,7 @@ export async function submitChat(
 /** Skips unreadable frames; the `end` frame restores any text that they held. */
 function createFrameParser(onFrame: (frame: Frame) => void): (text: string) => void {
   function emitFrame(data: string): void {
-    const frame = data === '' ? EMPTY_FRAME : frameSchema.safeParse(decodeJsonText(data)).data;
+    const frame = data === '' ? EMPTY_FRAME : frameSchema.safeParse(decodeJson(data)).data;
     if (frame) onFrame(frame);
   }
 

@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
-import type { JsonObject } from '@/domain/json';
+import type { ToolInvocation } from '@/domain/tool-call';
 
 import { callRoute } from './call-route';
 import type { RestApi, RouteRequest } from './rest-api';
 
 export const MCP_ROUTE = 'mcp/v1/http';
-
-export interface ToolInvocation {
-  tool: string;
-  args: JsonObject;
-}
 
 export interface ToolOutput {
   text: string;

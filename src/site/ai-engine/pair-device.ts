@@ -50,7 +50,7 @@ export async function pairDevice(
   const pairing = parseResponse(response, pairingSchema);
 
   // Behind a proxy, WordPress can report an internal or plain HTTP address as its REST root.
-  const isRestUrlUsable = URL.canParse(pairing.rest_url) && isSameOrigin(pairing.rest_url, baseUrl);
+  const isRestUrlUsable = isSameOrigin(pairing.rest_url, baseUrl);
   return {
     siteName: decodeHtmlEscapes(pairing.site_name),
     credentials: {

@@ -11,16 +11,6 @@ export function createPhpRecordSchema<Value>(
 
 export const toolArgumentsSchema: z.ZodType<JsonObject> = createPhpRecordSchema(z.json());
 
-/** Returns the object or array that `text` encodes, and any other text unchanged. */
-export function decodeJsonText(text: string): JsonValue {
-  if (!/^\s*[[{]/.test(text)) return text;
-  try {
-    return JSON.parse(text) as JsonValue;
-  } catch {
-    return text;
-  }
-}
-
 /** `JSON_UNESCAPED_UNICODE` still escapes the two Unicode line terminators. */
 export function encodeLikePhp(value: JsonValue): string {
   return JSON.stringify(value).replaceAll('\u2028', '\\u2028').replaceAll('\u2029', '\\u2029');

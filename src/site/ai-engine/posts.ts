@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { FailureError } from '@/domain/failure';
+import { decodeJson } from '@/domain/json';
 import type { Post } from '@/domain/post';
 
 import { parsePayload } from '../http/parse-response';
 import { createSiteRefusal } from './ai-engine-failures';
 import { parseRouteResponse } from './call-route';
 import { callReadOnlyTool } from './mcp';
-import { decodeJsonText } from './php-json';
 import { parseApiError, type RestApi, sendRouteRequest } from './rest-api';
 
 const CORE_COLLECTIONS = ['posts', 'pages'];
@@ -63,7 +63,7 @@ async function fetchCustomPost(api: RestApi, postId: number): Promise<Post | nul
   if (output.isError && output.text.endsWith('Post not found')) return null;
   if (output.isError) throw new FailureError(createSiteRefusal(output.text));
 
-  const { post } = parsePayload(decodeJsonText(output.text), snapshotSchema);
+  const { post } = parsePayload(decodeJson(output.text), snapshotSchema);
   return {
     id: postId,
     title: post.post_title,

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import type { JsonObject } from '@/domain/json';
+import { decodeJson, type JsonObject } from '@/domain/json';
 import type { ReplyListener } from '@/domain/reply';
-import type { SiteTool, ToolOutcome } from '@/domain/tool-call';
+import type { SiteTool, ToolInvocation, ToolOutcome } from '@/domain/tool-call';
 
-import { callReadOnlyTool, type ToolInvocation } from './mcp';
-import { decodeJsonText, toolArgumentsSchema } from './php-json';
+import { callReadOnlyTool } from './mcp';
+import { toolArgumentsSchema } from './php-json';
 import type { RestApi } from './rest-api';
 import { createFailedOutcome } from './run-approved-call';
 
@@ -19,7 +19,7 @@ const toolCallSchema = z.object({
   // The Gemini engine sends a JSON string, and every engine omits empty arguments.
   arguments: z
     .preprocess(
-      (value) => (typeof value === 'string' ? decodeJsonText(value) : value),
+      (value) => (typeof value === 'string' ? decodeJson(value) : value),
       toolArgumentsSchema,
     )
     .default({}),
@@ -67,7 +67,7 @@ export function createReadCallReporter(
     const fullText = canReadAgain ? await readFullText({ tool: name, args }, preview) : null;
     return {
       status: 'done',
-      result: decodeJsonText(fullText ?? preview),
+      result: decodeJson(fullText ?? preview),
       isPartial: isTruncated && fullText === null,
       undoRef: null,
     };

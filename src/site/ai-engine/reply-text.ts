@@ -59,7 +59,7 @@ function extractGeneratedImages(
 ): { text: string; imageUrls: string[] } {
   const imageUrls: string[] = [];
   const text = reply.replace(GENERATED_IMAGE_PATTERN, (markup, url: string) => {
-    if (!URL.canParse(url) || !isSameOrigin(url, baseUrl)) return markup;
+    if (!isSameOrigin(url, baseUrl)) return markup;
     imageUrls.push(url);
     return '';
   });

@@ -1,3 +1,4 @@
+import type { ToolInvocation } from '@/domain/tool-call';
 import {
   connectClient,
   createTransport,
@@ -7,7 +8,6 @@ import {
   startSiteForEachTest,
 } from '@dev/sites/ai-engine/test-harness';
 
-import type { ToolInvocation } from './mcp';
 import { pairDevice } from './pair-device';
 import { runApprovedCall } from './run-approved-call';
 

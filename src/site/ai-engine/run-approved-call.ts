@@ -1,17 +1,11 @@
 import { FailureError, toFailure } from '@/domain/failure';
-import type { ToolOutcome } from '@/domain/tool-call';
+import { decodeJson } from '@/domain/json';
+import type { ToolInvocation, ToolOutcome } from '@/domain/tool-call';
 
 import type { SiteResponse } from '../http/site-request';
 import { parseRouteResponse } from './call-route';
 import { findToolOutcome, findUndoRef } from './change-journal';
-import {
-  buildMcpRequest,
-  MCP_ROUTE,
-  type ToolInvocation,
-  type ToolOutput,
-  toolOutputSchema,
-} from './mcp';
-import { decodeJsonText } from './php-json';
+import { buildMcpRequest, MCP_ROUTE, type ToolOutput, toolOutputSchema } from './mcp';
 import { type RestApi, sendRouteRequest } from './rest-api';
 import { confirmPendingCall, isAwaitingConfirmation } from './site-confirmation';
 
@@ -89,7 +83,7 @@ async function sendCall(
   }
   // The change is made, so a failed lookup may cost the Undo button but not the outcome.
   const undoRef = await findUndoRef(api, jobId).catch(() => null);
-  const result = decodeJsonText(output.text);
+  const result = decodeJson(output.text);
   return { outcome: { status: 'done', result, isPartial: false, undoRef } };
 }
 

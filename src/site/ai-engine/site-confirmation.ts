@@ -1,9 +1,12 @@
 import { dequal } from 'dequal';
 import { z } from 'zod';
 
+import { decodeJson } from '@/domain/json';
+import type { ToolInvocation } from '@/domain/tool-call';
+
 import { callRoute } from './call-route';
-import type { ToolInvocation, ToolOutput } from './mcp';
-import { decodeJsonText, encodeLikePhp, toolArgumentsSchema } from './php-json';
+import type { ToolOutput } from './mcp';
+import { encodeLikePhp, toolArgumentsSchema } from './php-json';
 import type { RestApi } from './rest-api';
 
 const APPROVALS_ROUTE = 'mwai/v1/mcp/approvals';
@@ -43,5 +46,5 @@ function hasSameArguments(encodedArguments: string, { args }: ToolInvocation): b
   if (encodedArguments.endsWith(TRUNCATION_SUFFIX)) {
     return encodeLikePhp(args).startsWith(encodedArguments.slice(0, -TRUNCATION_SUFFIX.length));
   }
-  return dequal(toolArgumentsSchema.safeParse(decodeJsonText(encodedArguments)).data, args);
+  return dequal(toolArgumentsSchema.safeParse(decodeJson(encodedArguments)).data, args);
 }

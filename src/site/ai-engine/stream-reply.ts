@@ -1,5 +1,5 @@
 import { FailureError } from '@/domain/failure';
-import type { ToolOutcome, ToolRequest } from '@/domain/tool-call';
+import type { ToolInvocation, ToolOutcome, ToolRequest } from '@/domain/tool-call';
 
 import type { SiteReplyListener, SiteReplyRequest, ToolDecision } from '../site-client';
 import { MESSAGE_TOO_LONG_FAILURE, REFUSED_CALL_LIMIT_FAILURE } from './ai-engine-failures';
@@ -9,7 +9,6 @@ import { convertHistory, formatCallOutcome, formatCallRequest, trimHistory } fro
 import { buildChatBody, listUploadIds } from './chat-request';
 import { submitChat } from './chat-stream';
 import { handleLiveFrame } from './frame-handler';
-import type { ToolInvocation } from './mcp';
 import { createReadCallReporter } from './read-call-reporter';
 import { createReplyText } from './reply-text';
 import type { RestApi } from './rest-api';

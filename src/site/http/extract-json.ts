@@ -1,4 +1,4 @@
-import type { JsonValue } from '@/domain/json';
+import { type JsonValue, parseJson } from '@/domain/json';
 
 /** Bounds the work on a body that is full of brackets. */
 const MAX_CANDIDATE_COUNT = 200;
@@ -32,14 +32,6 @@ export function extractJson(body: string): JsonValue | undefined {
     startPattern.lastIndex = end;
   }
   return longest?.value;
-}
-
-function parseJson(text: string): JsonValue | undefined {
-  try {
-    return JSON.parse(text) as JsonValue;
-  } catch {
-    return undefined;
-  }
 }
 
 /** Returns the index after the bracket that closes the one at `start`, or null without one. */

@@ -7,8 +7,9 @@ export interface SiteAuthorization {
   header: string;
 }
 
-export function isSameOrigin(firstUrl: string, secondUrl: string): boolean {
-  return new URL(firstUrl).origin === new URL(secondUrl).origin;
+/** False for a `url` that cannot be parsed. */
+export function isSameOrigin(url: string, baseUrl: string): boolean {
+  return URL.canParse(url) && new URL(url).origin === new URL(baseUrl).origin;
 }
 
 /** Throws when `url` is not on the origin that `authorization` belongs to. */

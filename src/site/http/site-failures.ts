@@ -1,5 +1,14 @@
 import { type Failure, FailureError } from '@/domain/failure';
 
+const MAX_SITE_MESSAGE_LENGTH = 300;
+
+/** Returns a site's own error message as a sentence of bounded length. */
+export function formatSiteMessage(message: string): string {
+  const text = message.trim() || 'The site gave no reason.';
+  if (text.length > MAX_SITE_MESSAGE_LENGTH) return `${text.slice(0, MAX_SITE_MESSAGE_LENGTH)}…`;
+  return /[.!?]$/.test(text) ? text : `${text}.`;
+}
+
 export function createUnreachableError(url: string, cause?: unknown): FailureError {
   return new FailureError(
     {
@@ -18,12 +27,6 @@ export function createPluginError(detail: string): FailureError {
     title: 'Plugin missing or older than required',
     detail,
   });
-}
-
-export function createPluginMissingError(): FailureError {
-  return createPluginError(
-    'The site answered, but AI Engine didn’t. Install or activate it under Plugins in WordPress, then try again.',
-  );
 }
 
 export function createNotAdministratorError(username?: string): FailureError {
@@ -47,6 +50,13 @@ export const CREDENTIAL_REJECTED_FAILURE: Failure = {
   kind: 'credentialRejected',
   title: 'The site no longer accepts this connection',
   detail: 'Its access was revoked or has expired. Scan a new code from WordPress to reconnect.',
+};
+
+export const HEADER_STRIPPED_FAILURE: Failure = {
+  kind: 'siteSetup',
+  title: 'Your host removes Quoin’s sign-in',
+  detail:
+    'The web server drops the Authorization header before WordPress sees it. Ask your host to pass that header to PHP (on Apache, “CGIPassAuth On”).',
 };
 
 export const CONNECTION_LOST_FAILURE: Failure = {

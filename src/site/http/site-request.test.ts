@@ -104,3 +104,12 @@ test('streamRequest resolves on an open response when onText returns stop', asyn
 
   expect(await streamRequest(transport, { url }, () => 'stop')).toMatchObject({ status: 200 });
 });
+
+test('a body that neither arrives nor fails times out', async () => {
+  const stalledFetch = async (): Promise<Response> => new Response(new ReadableStream());
+  const request = { url: 'https://site.example', timeoutMs: 10 };
+
+  await expect(sendRequest({ fetch: stalledFetch }, request)).rejects.toThrow(
+    'The site stopped answering',
+  );
+});

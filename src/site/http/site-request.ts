@@ -121,6 +121,26 @@ function getRedirectUrl(response: Response, requestUrl: string): string | null {
   return location && URL.canParse(location, requestUrl) ? new URL(location, requestUrl).href : null;
 }
 
+/** On iOS a read never settles when the connection failed before it, even after an abort. */
+async function readChunk(
+  reader: ReadableStreamDefaultReader<Uint8Array>,
+  { signal, hasTimedOut }: RequestDeadline,
+): Promise<ReadableStreamReadResult<Uint8Array>> {
+  let rejectRead = (): void => undefined;
+  try {
+    return await new Promise((resolve, reject) => {
+      rejectRead = () => reject(new Error('The request was aborted'));
+      if (signal.aborted) rejectRead();
+      signal.addEventListener('abort', rejectRead);
+      reader.read().then(resolve, reject);
+    });
+  } catch (cause) {
+    throw new FailureError(hasTimedOut() ? INACTIVITY_FAILURE : CONNECTION_LOST_FAILURE, { cause });
+  } finally {
+    signal.removeEventListener('abort', rejectRead);
+  }
+}
+
 async function readBody(
   response: Response,
   deadline: RequestDeadline,
@@ -133,10 +153,7 @@ async function readBody(
 
   for (;;) {
     deadline.restart();
-    const { done, value } = await reader.read().catch((error: unknown) => {
-      const failure = deadline.hasTimedOut() ? INACTIVITY_FAILURE : CONNECTION_LOST_FAILURE;
-      throw new FailureError(failure, { cause: error });
-    });
+    const { done, value } = await readChunk(reader, deadline);
     byteCount += value?.byteLength ?? 0;
     if (byteCount > MAX_RESPONSE_BYTE_COUNT) throw new FailureError(RESPONSE_TOO_LARGE_FAILURE);
 

@@ -4,8 +4,10 @@ import { type Failure, FailureError } from '@/domain/failure';
 
 import { extractJson } from '../http/extract-json';
 import {
-  createPluginMissingError,
+  createPluginError,
   CREDENTIAL_REJECTED_FAILURE,
+  formatSiteMessage,
+  HEADER_STRIPPED_FAILURE,
   RATE_LIMIT_FAILURE,
   REQUEST_TOO_LARGE_FAILURE,
 } from '../http/site-failures';
@@ -14,15 +16,6 @@ import { getStatusFailure } from '../http/status-failure';
 import { errorBodySchema } from './socket-schemas';
 
 type ErrorBody = z.infer<typeof errorBodySchema>;
-
-const MAX_MESSAGE_LENGTH = 400;
-
-const HEADER_STRIPPED_FAILURE: Failure = {
-  kind: 'siteSetup',
-  title: 'Your host removes the sign-in header',
-  detail:
-    'The Authorization header never reaches WordPress. Ask your host to pass it on (on Apache, “CGIPassAuth On”), then try again.',
-};
 
 export const UNAPPROVED_RUN_FAILURE: Failure = {
   kind: 'siteSetup',
@@ -39,14 +32,16 @@ export function readErrorBody(response: SiteResponse): ErrorBody | undefined {
 export function createResponseError(response: SiteResponse): FailureError {
   const { status, body } = response;
   const errorBody = readErrorBody(response);
-  const isWebPage = extractJson(body) === undefined && body.trimStart().startsWith('<');
+  const isHostPage = body.trim() !== '' && extractJson(body) === undefined;
 
   if (errorBody?.code === 'missing_authorization') return new FailureError(HEADER_STRIPPED_FAILURE);
-  if ((status === 401 || status === 403) && !isWebPage) {
+  if ((status === 401 || status === 403) && !isHostPage) {
     return new FailureError(CREDENTIAL_REJECTED_FAILURE);
   }
   if (status === 404 && (!errorBody || errorBody.code === 'rest_no_route')) {
-    return createPluginMissingError();
+    return createPluginError(
+      'The site answered, but AI Engine didn’t. Install or activate it under Plugins in WordPress, then try again.',
+    );
   }
   if (status === 413) return new FailureError(REQUEST_TOO_LARGE_FAILURE);
   return errorBody
@@ -69,6 +64,5 @@ export function createChatError(errorBody: ErrorBody): FailureError {
 }
 
 function createRefusalError(title: string, { message }: ErrorBody): FailureError {
-  const detail = message.trim().slice(0, MAX_MESSAGE_LENGTH) || 'It gave no reason. Try again.';
-  return new FailureError({ kind: 'refused', title, detail });
+  return new FailureError({ kind: 'refused', title, detail: formatSiteMessage(message) });
 }

@@ -39,8 +39,9 @@ describe('connectSocketSite', () => {
       'Plugin missing or older than required',
     ],
     [401, '{"code":"unauthorized","message":""}', 'This code no longer works'],
-    [401, '{"code":"missing_authorization","message":""}', 'Your host removes the sign-in header'],
+    [401, '{"code":"missing_authorization","message":""}', 'Your host removes Quoin’s sign-in'],
     [403, '{"code":"forbidden","message":""}', 'Account is not an administrator'],
+    [403, 'error code: 1020', 'A firewall blocked the request'],
     [403, '<html>Blocked</html>', 'A firewall blocked the request'],
     [200, '{"cmsVersion":6}', 'The site sent something Quoin can’t read'],
   ])('status %i with %s gives “%s”', async (status, body, title) => {

@@ -84,12 +84,16 @@ export function createSocketSiteClient(
       const { signal } = listener;
       try {
         // A WebSocket cannot be told to refuse redirects, and hides the HTTP status of a refusal.
-        // This request detects a moved site before the token is sent over one.
-        await api.requestJson('/status', schemas.statusSchema, { signal });
+        // This request also detects a moved site before the token is sent over one.
+        const tools = await api.requestJson('/tools', schemas.toolListSchema, { signal });
+        if (signal.aborted) return;
+        await streamSocketReply(credentials, request, listener, {
+          timeoutMs: replyTimeoutMs,
+          tools,
+        });
       } catch (error) {
         if (!signal.aborted) throw error;
       }
-      if (!signal.aborted) await streamSocketReply(credentials, request, listener, replyTimeoutMs);
     },
 
     async uploadPhoto(request) {

@@ -15,17 +15,13 @@ import { createTestServices } from '@dev/testing/test-services';
 import type { ToolDecision } from '../site-client';
 import { createSocketSiteClient } from './socket-protocol';
 
-const STATUS = {
-  cmsVersion: '6.8',
-  pluginVersion: '4.0.3',
-  user: { name: 'admin', role: 'administrator' },
-};
 const DELETE_REQUEST = {
   callId: 'call-1',
   tool: 'wp_delete_post',
   args: { ID: 1 },
   mutating: true,
 };
+const TOOLS = [{ name: 'wp_delete_post', mutating: true }];
 const APPROVAL: ToolDecision = { isApproved: true, jobId: 'job-1' };
 const SHORT_TIMEOUT_MS = 2000;
 
@@ -41,7 +37,7 @@ interface Exchange {
 
 /** Starts a reply from a site in a subdirectory, which emits only what the test tells it to. */
 async function startExchange(options?: ReplyOptions, timeoutMs?: number): Promise<Exchange> {
-  const httpServer = createServer((_, response) => response.end(JSON.stringify(STATUS)));
+  const httpServer = createServer((_, response) => response.end(JSON.stringify(TOOLS)));
   const io = new Server(httpServer, { path: '/blog/socket.io' });
   const baseUrl = `${await startServer(httpServer)}/blog`;
   const credentials = {
@@ -67,12 +63,34 @@ test.each([undefined, null, 'false', 0])(
   async (mutating) => {
     const { reply, socket, decisions } = await startExchange();
 
-    socket.emit('tool:request', { ...DELETE_REQUEST, mutating });
+    socket.emit('tool:request', { ...DELETE_REQUEST, tool: 'unlisted', mutating });
     await waitUntil(() => decisions.length > 0);
 
-    expect(reply.approvalRequests).toEqual([DELETE_REQUEST]);
+    expect(reply.approvalRequests).toEqual([{ ...DELETE_REQUEST, tool: 'unlisted' }]);
   },
 );
+
+test('a tool that the site lists as mutating needs approval, whatever its request says', async () => {
+  const { reply, socket } = await startExchange();
+
+  socket.emit('tool:request', { ...DELETE_REQUEST, mutating: false });
+  await waitUntil(() => reply.approvalRequests.length + reply.events.length > 0);
+
+  expect(reply.approvalRequests).toEqual([DELETE_REQUEST]);
+});
+
+test('a change that the site ran without waiting is reported with its outcome', async () => {
+  const { reply, socket } = await startExchange({ decide: () => new Promise(jest.fn()) });
+
+  socket.emit('tool:request', DELETE_REQUEST);
+  socket.emit('tool:result', { callId: 'call-1', status: 'done', undoRef: 'change-1' });
+  await reply.ending;
+
+  expect(reply.events).toMatchObject([
+    { type: 'toolStarted', request: DELETE_REQUEST },
+    { type: 'toolResult', outcome: { status: 'done', undoRef: 'change-1' } },
+  ]);
+});
 
 test('a repeated tool:request gets no second approval', async () => {
   const { reply, socket, decisions } = await startExchange({ decide: () => APPROVAL });

@@ -1,6 +1,7 @@
 import { io, type Socket } from 'socket.io-client';
 
 import { FailureError } from '@/domain/failure';
+import type { SiteTool } from '@/domain/tool-call';
 
 import { createInactivityTimer } from '../http/inactivity-timer';
 import { parsePayload } from '../http/parse-response';
@@ -19,7 +20,13 @@ import type {
 } from '../site-client';
 import { createChatError } from './socket-failures';
 import * as schemas from './socket-schemas';
-import { createToolCallTracker } from './tool-call-tracker';
+import { createToolEventHandler } from './tool-event-handler';
+
+interface SocketReplyOptions {
+  timeoutMs: number;
+  /** A tool that is listed as mutating needs approval, whatever its `tool:request` says. */
+  tools: SiteTool[];
+}
 
 /**
  * Streams one reply over a socket of its own, which never reconnects. socket.io-client flushes
@@ -29,7 +36,7 @@ export function streamSocketReply(
   credentials: SiteCredentials,
   request: SiteReplyRequest,
   listener: SiteReplyListener,
-  timeoutMs: number,
+  { timeoutMs, tools }: SocketReplyOptions,
 ): Promise<void> {
   const { conversationId } = request;
   const { onEvent, signal } = listener;
@@ -39,7 +46,7 @@ export function streamSocketReply(
     const timer = createInactivityTimer(timeoutMs, () =>
       stopReply(new FailureError(INACTIVITY_FAILURE)),
     );
-    const toolCalls = createToolCallTracker(listener, (callId, decision) => {
+    const toolEvents = createToolEventHandler(listener, (callId, decision) => {
       socket.emit('tool:decision', { conversationId, callId, ...toDecisionPayload(decision) });
     });
     let receivedLength = 0;
@@ -51,7 +58,7 @@ export function streamSocketReply(
       timer.stop();
       signal.removeEventListener('abort', handleAbort);
       socket.offAny().disconnect();
-      toolCalls.close();
+      toolEvents.close();
       if (error === undefined) resolve();
       else reject(error);
     }
@@ -67,7 +74,7 @@ export function streamSocketReply(
 
     /** The site owes nothing while the user decides, so the timer does not run then. */
     function updateTimer(): void {
-      if (hasEnded || toolCalls.isAwaitingDecision()) timer.stop();
+      if (hasEnded || toolEvents.isAwaitingDecision()) timer.stop();
       else timer.restart();
     }
 
@@ -83,10 +90,13 @@ export function streamSocketReply(
         if (text) onEvent({ type: 'textDelta', text });
       } else if (name === 'tool:request') {
         const toolRequest = parsePayload(payload, schemas.toolRequestSchema);
-        toolCalls.handleRequest(toolRequest).then(updateTimer, stopReply);
+        toolRequest.mutating ||= tools.some(
+          (tool) => tool.name === toolRequest.tool && tool.mutating,
+        );
+        toolEvents.handleRequest(toolRequest).then(updateTimer, stopReply);
       } else if (name === 'tool:result') {
         const { callId, ...outcome } = parsePayload(payload, schemas.toolResultSchema);
-        toolCalls.handleResult(callId, outcome);
+        toolEvents.handleResult(callId, outcome);
       } else if (name === 'chat:done') {
         const { imageUrls = [], remoteId } = parsePayload(payload, schemas.doneSchema);
         for (const url of imageUrls) onEvent({ type: 'image', url });

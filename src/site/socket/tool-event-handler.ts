@@ -16,7 +16,7 @@ const UNKNOWN_OUTCOME: ToolOutcome = {
   undoRef: null,
 };
 
-export interface ToolCallTracker {
+export interface ToolEventHandler {
   /** Resolves when the call needs nothing more from the user. Ignores a repeated `callId`. */
   handleRequest(request: ToolRequest): Promise<void>;
   handleResult(callId: string, outcome: ToolOutcome): void;
@@ -26,11 +26,12 @@ export interface ToolCallTracker {
 }
 
 /** Tracks the calls of one reply, so that each gets at most one decision and one outcome. */
-export function createToolCallTracker(
+export function createToolEventHandler(
   listener: SiteReplyListener,
   sendDecision: (callId: string, decision: ToolDecision) => void,
-): ToolCallTracker {
+): ToolEventHandler {
   const states = new Map<string, CallState>();
+  const mutatingRequests = new Map<string, ToolRequest>();
   const approvalMutex = new Mutex();
   let isClosed = false;
 
@@ -51,15 +52,20 @@ export function createToolCallTracker(
     async handleRequest(request) {
       if (states.has(request.callId)) return;
       states.set(request.callId, request.mutating ? 'awaiting' : 'running');
-      if (request.mutating) await approvalMutex.runExclusive(() => requestDecision(request));
-      else listener.onEvent({ type: 'toolStarted', request });
+      if (!request.mutating) return listener.onEvent({ type: 'toolStarted', request });
+      mutatingRequests.set(request.callId, request);
+      await approvalMutex.runExclusive(() => requestDecision(request));
     },
 
     handleResult(callId, outcome) {
       const state = states.get(callId);
       if (state === 'finished') return;
       if (state === 'running' || state === 'approved') return finishCall(callId, outcome);
-      if (state !== undefined && outcome.status === 'done') {
+      const request = mutatingRequests.get(callId);
+      if (request && outcome.status === 'done') {
+        // The change is on the site, so its row has to show it, with Undo.
+        listener.onEvent({ type: 'toolStarted', request });
+        finishCall(callId, outcome);
         throw new FailureError(UNAPPROVED_RUN_FAILURE);
       }
       if (state !== 'rejected') throw new FailureError(MALFORMED_RESPONSE_FAILURE);
