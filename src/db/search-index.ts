@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 import type { MessageRole } from '@/domain/message';
 import { getPlainText } from '@/domain/plain-text';
 import type { Scope } from '@/domain/scope';
-import { extractTerms } from '@/domain/search-terms';
+import { extractIndexTerms } from '@/domain/search-terms';
 
 import type { Database, Session } from './database';
 
@@ -33,7 +33,7 @@ async function indexNextBatch(session: Session): Promise<void> {
 
   const documents = JSON.stringify(
     rows.map(([id, scope, role, text]) => {
-      const terms = extractTerms(role === null ? text : getPlainText({ role, text }));
+      const terms = extractIndexTerms(role === null ? text : getPlainText({ role, text }));
       return [id, createScopeTerm(scope), terms.join(' ')];
     }),
   );

@@ -12,6 +12,8 @@ test.each([
   ['voice', 'Send the invoice', 'Send the invoice'],
   ['cafe', 'At the Cafe\u0301.', 'At the [Cafe\u0301].'],
   ["can't", 'I can’t, but you can', 'I [can’t], but you can'],
+  ['cant', 'I can’t, but you can', 'I [can’t], but you can'],
+  ['wp', 'Open wp-admin', 'Open [wp]-admin'],
   ['請求', '明日までに請求書を送る', '明日までに[請求]書を送る'],
   ['menu winter', 'The winter menu', 'The [winter menu]'],
   ['wp wp-admin', 'Open wp-admin', 'Open [wp-admin]'],

@@ -1,4 +1,4 @@
-import { iterateTerms, type SearchPhrase, type TermOccurrence } from './search-terms';
+import { iterateTerms, joinTerms, type SearchPhrase, type TermOccurrence } from './search-terms';
 
 export interface TextSegment {
   text: string;
@@ -30,11 +30,16 @@ function endsWithPhrase(occurrences: TermOccurrence[], phrase: SearchPhrase): bo
 function* iterateMatches(text: string, phrases: SearchPhrase[]): Generator<TextRange> {
   const occurrences: TermOccurrence[] = [];
   for (const occurrence of iterateTerms(text)) {
+    const previous = occurrences.at(-1);
+    const joined = joinTerms(text, previous, occurrence);
     occurrences.push(occurrence);
     for (const phrase of phrases) {
       const first = occurrences[occurrences.length - phrase.length];
       if (first && endsWithPhrase(occurrences, phrase)) {
         yield { start: first.start, end: occurrence.end };
+      } else if (previous && joined && endsWithPhrase([joined], phrase)) {
+        // `wp` marks only the first term of `wp-admin`.
+        if (!endsWithPhrase([previous], phrase)) yield joined;
       }
     }
   }

@@ -29,6 +29,9 @@ const BASE_LETTERS: Record<string, string> = {
 /** A compatibility form can decompose into ASCII punctuation, as `⑴` does. */
 const ASCII_SEPARATORS = /[^a-z0-9\u0080-\uFFFF]/g;
 
+/** Punctuation inside a word or number that people often leave out of a query. */
+const OPTIONAL_PUNCTUATION = /^['’,-]$/;
+
 const MAX_QUERY_TERM_COUNT = 64;
 
 export interface TermOccurrence {
@@ -62,6 +65,25 @@ export function* iterateTerms(text: string): Generator<TermOccurrence> {
   for (const { 0: word, index } of text.matchAll(TERM_PATTERN)) {
     yield { term: normalizeTerm(word), start: index, end: index + word.length };
   }
+}
+
+/** The term for two occurrences that only `OPTIONAL_PUNCTUATION` separates: `can’t` gives `cant`. */
+export function joinTerms(
+  text: string,
+  previous: TermOccurrence | undefined,
+  current: TermOccurrence,
+): TermOccurrence | null {
+  if (!previous || !OPTIONAL_PUNCTUATION.test(text.slice(previous.end, current.start))) return null;
+  return { term: previous.term + current.term, start: previous.start, end: current.end };
+}
+
+/** The terms of `text` in order, which phrases rely on, followed by its joined terms. */
+export function extractIndexTerms(text: string): string[] {
+  const occurrences = [...iterateTerms(text)];
+  const joinedOccurrences = occurrences.flatMap(
+    (occurrence, index) => joinTerms(text, occurrences[index - 1], occurrence) ?? [],
+  );
+  return [...occurrences, ...joinedOccurrences].map(({ term }) => term);
 }
 
 /**
