@@ -1,6 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { drawLandscape } from '../dev/sites/model/draw-landscape';
 import {
   askQuestion,
   getButton,
@@ -10,18 +9,17 @@ import {
   selectPickerModel,
   startNewChat,
 } from './chat-actions';
+import { getConversationRow } from './conversation-list-actions';
 import { connectSite, expect, launchApp, PROTOCOLS, test } from './fixtures';
 import { downloadLocalModel, LOCAL_MODEL_NAME } from './local-model';
+import { doubleTap, openTab } from './navigation-actions';
+import { attachPhoto } from './photo-actions';
 
 const DARK_TEXT_COLOR = 'rgb(245, 245, 245)';
 const DARK_TEAL_COLOR = 'rgb(45, 212, 191)';
 
 function getOption(page: Page, name: string): Locator {
   return page.getByRole('radio', { name, exact: true });
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
 }
 
 async function selectDarkTeal(page: Page): Promise<void> {
@@ -120,16 +118,7 @@ test('Clear cache keeps chats, photos and models, also offline', async ({
   await downloadLocalModel(page);
   await openTab(page, 'Chats');
   await startNewChat(page);
-  await getButton(page, 'Add photos').click();
-  const fileChooser = page.waitForEvent('filechooser');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /library/i })
-    .click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'bay.png', mimeType: 'image/png', buffer: drawLandscape(0) });
-  await expect(getButton(page, 'Remove photo 1')).toBeVisible();
+  await attachPhoto(page);
   await askQuestion(page, 'Describe the bay');
   await getButton(page, 'Chat options').click();
   const download = page.waitForEvent('download');
@@ -145,7 +134,7 @@ test('Clear cache keeps chats, photos and models, also offline', async ({
   await expect(page.getByText('Cache 0 KB')).toBeVisible();
   await expect(page.getByText(/^Models [1-9]/)).toBeVisible();
   await openTab(page, 'Chats');
-  await page.getByRole('button', { name: /^Describe the bay/ }).click();
+  await getConversationRow(page, 'Describe the bay').click();
   await expect(getReplies(page)).toContainText('I looked at your photo');
   await expect(getQuestions(page).locator('img')).toHaveJSProperty('naturalWidth', 768);
   await getModelButton(page).click();
@@ -170,4 +159,13 @@ test('About shows the version and the licences', async ({ page }) => {
 
   await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
   await expect(page.getByRole('button', { name: /^Drizzle ORM/ })).toContainText('Apache-2.0');
+});
+
+test('a double tap opens About once', async ({ page }) => {
+  await launchApp(page, { testCodes: [] }, '/settings');
+
+  await doubleTap(getButton(page, 'About Quoin'));
+  await getButton(page, 'Back').click();
+
+  await expect(page).toHaveURL('/settings');
 });

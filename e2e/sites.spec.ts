@@ -1,38 +1,24 @@
 import type { Page } from '@playwright/test';
 
-import { askQuestion, getButton, getReplies, sendMessage, startNewChat } from './chat-actions';
+import { getButton, getReplies, sendMessage, startNewChat } from './chat-actions';
+import { createConversation, getConversationRow } from './conversation-list-actions';
 import { connectSite, expect, PROTOCOLS, test } from './fixtures';
+import { selectMenuItem, switchSite } from './navigation-actions';
 
-function getChatRow(page: Page, title: string) {
-  return page.getByRole('button', { name: new RegExp(`^${title}`) });
-}
-
-async function addChat(page: Page, question: string) {
-  await startNewChat(page);
-  await askQuestion(page, question);
-  await getButton(page, 'Back').click();
-}
-
-async function switchSite(page: Page, label: string) {
-  await page.getByRole('button', { name: /switch site$/ }).click();
-  await page.getByRole('dialog').getByText(label, { exact: true }).click();
-  await expect(getButton(page, `${label}, switch site`)).toBeVisible();
-}
-
-async function chooseSiteOption(page: Page, option: string) {
+async function chooseSiteOption(page: Page, option: string): Promise<void> {
   await getButton(page, 'Options for Harbor Bakery').click();
-  await page.getByRole('dialog').getByText(option, { exact: true }).click();
+  await selectMenuItem(page, option);
 }
 
 test('each site lists only its own chats', async ({ page, sites }) => {
   await connectSite(page, sites.socket.code);
-  await addChat(page, 'Bread prices');
+  await createConversation(page, 'Bread prices');
 
   await connectSite(page, sites.secondSite.code);
 
   await expect(page.getByRole('heading', { name: 'No conversations yet' })).toBeVisible();
   await switchSite(page, 'Harbor Bakery');
-  await expect(getChatRow(page, 'Bread prices')).toBeVisible();
+  await expect(getConversationRow(page, 'Bread prices')).toBeVisible();
 });
 
 test('a reply stays with its site when the user switches sites', async ({ page, sites }) => {
@@ -48,7 +34,7 @@ test('a reply stays with its site when the user switches sites', async ({ page, 
 
   await expect(page.getByRole('heading', { name: 'No conversations yet' })).toBeVisible();
   await switchSite(page, 'Harbor Bakery');
-  await getChatRow(page, 'Bread prices').click();
+  await getConversationRow(page, 'Bread prices').click();
   await expect(getReplies(page)).toContainText('First part and the rest.');
 });
 
@@ -63,17 +49,46 @@ test('a site can be renamed', async ({ page, sites }) => {
   await expect(getButton(page, 'Options for The shop')).toBeVisible();
 });
 
+test('a name of invisible characters is refused', async ({ page, sites }) => {
+  await connectSite(page, sites.socket.code);
+  await page.goto('/sites');
+
+  await chooseSiteOption(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('\u200B');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Enter a name.');
+});
+
+test('a site is not shown as connected before it answers', async ({ page, sites }) => {
+  await connectSite(page, sites.socket.code);
+  await page.route(`${sites.socket.url}/**`, () => undefined);
+
+  await page.goto('/sites');
+
+  await expect(page.getByRole('radio')).toContainText('Checking…');
+});
+
+test('tapping the active site shows its options', async ({ page, sites }) => {
+  await connectSite(page, sites.socket.code);
+  await page.goto('/sites');
+
+  await page.getByRole('radio').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Reconnect');
+});
+
 for (const protocol of PROTOCOLS) {
   test(`a revoked ${protocol} site reconnects with its chats`, async ({ page, sites }) => {
     await connectSite(page, sites[protocol].code);
-    await addChat(page, 'Bread prices');
+    await createConversation(page, 'Bread prices');
     sites[protocol].revokeCredentials();
     await page.goto('/sites');
     await expect(page.getByRole('radio')).toContainText('Scan a new code to reconnect');
 
     await connectSite(page, sites[protocol].code);
 
-    await expect(getChatRow(page, 'Bread prices')).toBeVisible();
+    await expect(getConversationRow(page, 'Bread prices')).toBeVisible();
     await page.goto('/sites');
     await expect(page.getByRole('radio')).toContainText('Connected');
   });
@@ -81,11 +96,11 @@ for (const protocol of PROTOCOLS) {
 
 test('removing a site says how many chats go with it', async ({ page, sites }) => {
   await connectSite(page, sites.aiEngine.code);
-  await addChat(page, 'Bread prices');
+  await createConversation(page, 'Bread prices');
   await page.goto('/sites');
 
   await chooseSiteOption(page, 'Remove');
-  await expect(page.getByRole('dialog')).toContainText('Its 1 chat,');
+  await expect(page.getByRole('dialog')).toContainText('This deletes 1 chat,');
   await getButton(page, 'Remove site').click();
 
   await expect(page.getByText('Site removed')).toBeVisible();

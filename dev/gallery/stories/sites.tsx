@@ -26,7 +26,7 @@ const LONG_NAMED_SITES: Site[] = [
 function createEntries(sites: Site[], isOnline: boolean): SiteEntry[] {
   return sites.map((site, index) => ({
     site,
-    status: getSiteStatus(site, isOnline),
+    status: getSiteStatus(site, { isOnline }),
     isActive: index === 0,
   }));
 }

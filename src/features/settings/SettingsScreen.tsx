@@ -67,8 +67,8 @@ export function SettingsScreen(): ReactNode {
       onChangeAppearance={changeAppearance}
       onClearCache={() => void clearCache().catch(showFailure)}
       onMeasureStorage={() => void storage.refetch()}
-      onOpenAbout={() => router.push('/about')}
-      onOpenSites={() => router.push('/sites')}
+      onOpenAbout={() => router.navigate('/about')}
+      onOpenSites={() => router.navigate('/sites')}
       onPickDefaultModel={() => void pickDefaultModel().catch(showFailure)}
       siteCount={siteCount}
       siteLabel={site?.label ?? null}

@@ -30,11 +30,20 @@ export function SiteSwitcher(): ReactNode {
   const isDevice = activeScope === DEVICE_SCOPE;
   const label = isDevice ? DEVICE_LABEL : sites.find((site) => site.id === activeScope)?.label;
 
+  /** The chat beside the sidebar belongs to the active scope, so it closes before that can change. */
+  function closeTabletChat(): void {
+    if (isTabletLayout && router.canDismiss()) router.dismissAll();
+  }
+
+  function openSites(): void {
+    closeTabletChat();
+    router.navigate('/sites');
+  }
+
   async function selectScope(scope: Scope): Promise<void> {
     if (scope === activeScope) return;
     playHaptic('selection');
-    // The chat beside the sidebar belongs to the previous scope.
-    if (isTabletLayout && router.canDismiss()) router.dismissAll();
+    closeTabletChat();
     await runtime.sites.setActiveScope(scope);
   }
 
@@ -59,14 +68,14 @@ export function SiteSwitcher(): ReactNode {
       {
         title: 'Connect a site',
         leading: <Avatar icon={Plus} />,
-        onSelect: () => router.push('/scan'),
+        onSelect: () => router.navigate('/scan'),
       },
     ];
     if (sites.length > 0) {
       items.push({
         title: 'Manage sites',
         leading: <Avatar icon={Settings2} />,
-        onSelect: () => router.navigate('/sites'),
+        onSelect: openSites,
       });
     }
     showMenu({ title: 'Switch site', items });

@@ -3,44 +3,26 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useEffect } from 'react';
-import { useStore } from 'zustand';
+import type { ReactNode } from 'react';
 
 import { type MenuItem, showMenu } from '@/components/sheet/menu-sheet';
 import { showFailure } from '@/components/ui/toast';
-import { listSites } from '@/db/sites';
 import { formatSiteAddress, type Site } from '@/domain/site';
 import { useGoBack } from '@/features/navigation/use-go-back';
 import { playHaptic } from '@/platform/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
-import { useActiveScope, useIsOnline, useSites } from '@/runtime/site-hooks';
 
 import { confirmSiteRemoval, promptSiteRename } from './site-actions';
-import { getSiteStatus } from './site-status';
 import { type SiteEntry, SitesView } from './SitesView';
+import { useSiteEntries } from './use-site-entries';
 
 export function SitesScreen(): ReactNode {
   const runtime = useRuntime();
   const router = useRouter();
   const goBack = useGoBack();
-  const activeScope = useActiveScope();
-  const isOnline = useIsOnline();
-  const syncFailures = useStore(runtime.sites.syncFailures);
-  const entries = useSites().data?.map((site) => ({
-    site,
-    status: getSiteStatus(site, isOnline, syncFailures[site.id]),
-    isActive: site.id === activeScope,
-  }));
+  const entries = useSiteEntries();
 
-  // Each site's status is the outcome of its latest sync.
-  useEffect(() => {
-    if (!isOnline) return;
-    listSites(runtime.database)
-      .then((sites) => Promise.allSettled(sites.map((site) => runtime.sites.syncSite(site.id))))
-      .catch(showFailure);
-  }, [runtime, isOnline]);
-
-  const openScanner = (): void => router.push('/scan');
+  const openScanner = (): void => router.navigate('/scan');
 
   function activateSite(site: Site): void {
     playHaptic('selection');
@@ -78,7 +60,7 @@ export function SitesScreen(): ReactNode {
       entries={entries}
       onAdd={openScanner}
       onBack={goBack}
-      onSelect={activateSite}
+      onSelect={(entry) => (entry.isActive ? showOptions(entry) : activateSite(entry.site))}
       onShowOptions={showOptions}
     />
   );

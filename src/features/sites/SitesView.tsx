@@ -33,7 +33,7 @@ export interface SiteEntry {
 interface SitesViewProps {
   /** Undefined while loading. */
   entries: SiteEntry[] | undefined;
-  onSelect: (site: Site) => void;
+  onSelect: (entry: SiteEntry) => void;
   onShowOptions: (entry: SiteEntry) => void;
   onAdd: () => void;
   onBack: () => void;
@@ -46,7 +46,7 @@ function SiteRow({ entry, ...props }: SitesViewProps & { entry: SiteEntry }): Re
     <View style={styles.row}>
       <Touchable
         aria-checked={isActive}
-        onPress={() => props.onSelect(site)}
+        onPress={() => props.onSelect(entry)}
         role="radio"
         style={styles.summary}
       >

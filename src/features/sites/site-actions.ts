@@ -3,10 +3,13 @@ import { promptText } from '@/components/sheet/prompt-sheet';
 import { showToast } from '@/components/ui/toast';
 import { countConversations } from '@/db/conversation-list';
 import { renameSite } from '@/db/sites';
+import { formatChatCount } from '@/domain/chat-count';
+import { parseDisplayName } from '@/domain/display-name';
 import { formatSiteAddress, type Site } from '@/domain/site';
-import { parseSiteLabel } from '@/domain/site-label';
 import type { Runtime } from '@/runtime/create-runtime';
 import { removeSite } from '@/runtime/remove-site';
+
+const MAX_LABEL_LENGTH = 60;
 
 export function promptSiteRename({ database }: Runtime, site: Site): Promise<boolean> {
   return promptText({
@@ -15,14 +18,14 @@ export function promptSiteRename({ database }: Runtime, site: Site): Promise<boo
     hint: 'The name changes only in Quoin.',
     initialValue: site.label,
     submitLabel: 'Save',
-    onSubmit: async (text) => renameSite(database, site.id, parseSiteLabel(text)),
+    onSubmit: async (text) =>
+      renameSite(database, site.id, parseDisplayName(text, MAX_LABEL_LENGTH)),
   });
 }
 
 function describeLoss(chatCount: number): string {
-  if (chatCount === 0) return 'It has no chats. Its sign-in will be deleted from this device.';
-  const chats = chatCount === 1 ? '1 chat' : `${chatCount.toLocaleString('en-US')} chats`;
-  return `Its ${chats}, photos and sign-in will be deleted from this device. This can’t be undone.`;
+  if (chatCount === 0) return 'This deletes the site’s sign-in from this device. It has no chats.';
+  return `This deletes ${formatChatCount(chatCount)}, including any photos, and the site’s sign-in from this device. It can’t be undone.`;
 }
 
 export async function confirmSiteRemoval(runtime: Runtime, site: Site): Promise<void> {

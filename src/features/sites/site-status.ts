@@ -8,10 +8,17 @@ export interface SiteStatus {
   detail?: string;
 }
 
-export function getSiteStatus(site: Site, isOnline: boolean, syncFailure?: Failure): SiteStatus {
+interface SiteConnectivity {
+  isOnline: boolean;
+  isSyncing?: boolean;
+  syncFailure?: Failure;
+}
+
+export function getSiteStatus(site: Site, connectivity: SiteConnectivity): SiteStatus {
+  const { isOnline, isSyncing, syncFailure } = connectivity;
   if (site.needsRescan) return { label: 'Scan a new code to reconnect', color: 'warning' };
   if (!isOnline) return { label: 'Offline', color: 'textSecondary' };
-  if (syncFailure)
-    return { label: syncFailure.title, color: 'warning', detail: syncFailure.detail };
-  return { label: 'Connected', color: 'success' };
+  if (isSyncing) return { label: 'Checking…', color: 'textSecondary' };
+  if (!syncFailure) return { label: 'Connected', color: 'success' };
+  return { label: syncFailure.title, color: 'warning', detail: syncFailure.detail };
 }
