@@ -2,6 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { askQuestion, getButton, sendMessage, startNewChat, waitForReply } from './chat-actions';
 import { connectSite, expect, PROTOCOLS, test } from './fixtures';
+import { openTab } from './navigation-actions';
 
 function getChip(page: Page, name: string): Locator {
   return page.getByRole('switch', { name, exact: true });
@@ -9,7 +10,7 @@ function getChip(page: Page, name: string): Locator {
 
 async function openExtensions(page: Page, code: string): Promise<void> {
   await connectSite(page, code);
-  await page.getByRole('tab', { name: 'Extensions' }).click();
+  await openTab(page, 'Extensions');
   await expect(page.getByRole('heading', { name: 'Extensions', exact: true })).toBeVisible();
 }
 
@@ -114,7 +115,7 @@ test('on AI Engine, tool servers and functions are unavailable and have no chip'
   await openExtensions(page, sites.aiEngine.code);
   await expect(page.getByText('Unavailable', { exact: true })).toHaveCount(2);
 
-  await page.getByRole('tab', { name: 'Chats' }).click();
+  await openTab(page, 'Chats');
   await startNewChat(page);
 
   await expect(getChip(page, 'Recipes')).toBeVisible();

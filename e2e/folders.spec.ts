@@ -8,6 +8,7 @@ import {
   submitName,
 } from './conversation-list-actions';
 import { connectSite, expect, test } from './fixtures';
+import { switchSite } from './navigation-actions';
 
 test.beforeEach(async ({ page, sites }) => {
   await connectSite(page, sites.socket.code);
@@ -65,8 +66,7 @@ test('deleting the selected folder shows its chats in All', async ({ page }) => 
 });
 
 test('the device does not show a site’s folders', async ({ page }) => {
-  await page.getByRole('button', { name: /switch site$/ }).click();
-  await page.getByRole('radio', { name: 'On this device' }).click();
+  await switchSite(page, 'On this device');
 
   await expect(getFolderChips(page)).toHaveText(['All']);
 });

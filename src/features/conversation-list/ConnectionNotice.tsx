@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { createTint } from '@/theme/colors';
@@ -22,19 +22,13 @@ export function ConnectionNotice({ problem, onScan }: ConnectionNoticeProps): Re
   const styles = useStyles();
   if (problem === 'offline') {
     return (
-      <View accessible role="status" style={[styles.notice, styles.offline]}>
-        <Icon color="textSecondary" icon={WifiOff} />
-        <View style={styles.text}>
-          <Text variant="rowStrong">You’re offline</Text>
-          <Text color="textSecondary" variant="caption">
-            You can still read chats and use on-device models.
-          </Text>
-        </View>
+      <View style={styles.margins}>
+        <OfflineNotice description="You can still read chats and use on-device models." />
       </View>
     );
   }
   return (
-    <Touchable onPress={() => onScan()} style={[styles.notice, styles.rescan]}>
+    <Touchable onPress={() => onScan()} style={[styles.margins, styles.rescanButton]}>
       <Icon color="warning" icon={ScanLine} />
       <View style={styles.text}>
         <Text color="warning" variant="rowStrong">
@@ -48,16 +42,14 @@ export function ConnectionNotice({ problem, onScan }: ConnectionNoticeProps): Re
 }
 
 const useStyles = createStylesHook((colors) => ({
-  notice: {
+  margins: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
+  rescanButton: {
     alignItems: 'center',
+    backgroundColor: createTint(colors.warning),
     borderRadius: radii.card,
     flexDirection: 'row',
     gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    marginVertical: spacing.xs,
     padding: spacing.md,
   },
-  offline: { borderColor: colors.separator, borderWidth: 1 },
-  rescan: { backgroundColor: createTint(colors.warning) },
   text: { flex: 1, gap: spacing.xxs },
 }));

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,15 +7,16 @@ import { DEVICE_SCOPE } from '@/domain/scope';
 import type { Site } from '@/domain/site';
 import { useFolderChips } from '@/features/folders/use-folder-chips';
 import { useChatNavigation } from '@/features/navigation/use-chat-navigation';
+import { SidebarSearch } from '@/features/search/SidebarSearch';
 import { SiteSwitcher } from '@/features/sites/SiteSwitcher';
 import { useRuntime } from '@/runtime/runtime-context';
 import { useActiveScope, useIsOnline, useSite } from '@/runtime/site-hooks';
+import { useToday } from '@/runtime/use-today';
 
 import type { ConnectionProblem } from './ConnectionNotice';
 import { ConversationListView } from './ConversationListView';
 import { useConversationList } from './use-conversation-list';
 import { useRowAction } from './use-row-action';
-import { useToday } from './use-today';
 
 interface ConversationListScreenProps {
   isSidebar?: boolean;
@@ -46,7 +47,21 @@ export function ConversationListScreen(props: ConversationListScreenProps): Reac
     generation.liveReplies,
     useShallow((replies) => Object.keys(replies).filter((id) => replies[id])),
   );
+  const [isSidebarSearchOpen, setIsSidebarSearchOpen] = useState(false);
 
+  function openSearch(): void {
+    if (isSidebar) setIsSidebarSearchOpen(true);
+    else router.navigate('/search');
+  }
+
+  if (isSidebarSearchOpen) {
+    return (
+      <SidebarSearch
+        onCancel={() => setIsSidebarSearchOpen(false)}
+        selectedConversationId={selectedConversationId}
+      />
+    );
+  }
   return (
     <ConversationListView
       connectionProblem={getConnectionProblem(site, isOnline)}
@@ -59,7 +74,7 @@ export function ConversationListScreen(props: ConversationListScreenProps): Reac
       onRetry={list.reloadPages}
       onRowAction={runRowAction}
       onScan={() => router.navigate('/scan')}
-      onSearch={() => router.navigate('/search')}
+      onSearch={openSearch}
       replyingConversationIds={replyingConversationIds}
       selectedConversationId={selectedConversationId}
       siteSwitcher={<SiteSwitcher />}

@@ -24,7 +24,6 @@ export interface ConversationListViewProps extends Omit<ListPlaceholderProps, 'i
   selectedConversationId?: string;
   connectionProblem: ConnectionProblem | null;
   today: Date;
-  isSidebar: boolean;
   onSearch: () => void;
   onScan: () => void;
   onEndReached: () => void;
@@ -66,6 +65,7 @@ export function ConversationListView(props: ConversationListViewProps): ReactNod
           <ListPlaceholder
             isDeviceScope={props.isDeviceScope}
             isFolderSelected={folderChips.selectedFolderId !== null}
+            isSidebar={isSidebar}
             onNewChat={props.onNewChat}
             onRetry={props.onRetry}
             status={props.status}

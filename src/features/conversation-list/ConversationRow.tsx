@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { type AccessibilityActionEvent, useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { RowDetail } from '@/components/ui/row-detail';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ConversationSummary } from '@/db/conversation-list';
@@ -11,7 +12,6 @@ import { createStylesHook } from '@/theme/theme';
 import { radii, spacing, SPRING } from '@/theme/tokens';
 
 import { ROW_ACTIONS, type RowAction } from './row-actions';
-import { RowDetail } from './RowDetail';
 import { SwipeActions } from './SwipeActions';
 
 const ACCESSIBILITY_ACTIONS = ROW_ACTIONS.map(({ name, label }) => ({ name, label }));

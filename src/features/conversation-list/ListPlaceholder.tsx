@@ -12,6 +12,7 @@ export interface ListPlaceholderProps {
   status: 'pending' | 'error' | 'success';
   isDeviceScope: boolean;
   isFolderSelected: boolean;
+  isSidebar: boolean;
   onNewChat: () => void;
   onRetry: () => void;
 }
@@ -53,7 +54,8 @@ export function ListPlaceholder(props: ListPlaceholderProps): ReactNode {
       icon={MessageSquare}
       title="No conversations yet"
     >
-      {startButton}
+      {/* The card beside the sidebar has the same button. */}
+      {!props.isSidebar && startButton}
     </EmptyState>
   );
 }

@@ -4,7 +4,7 @@ import { Chip } from '@/components/ui/chip';
 import type { Scope } from '@/domain/scope';
 import { useCatalog } from '@/runtime/site-hooks';
 
-import { EXTENSION_ICONS } from './extension-types';
+import { EXTENSION_ICONS } from './extension-icons';
 import { toggleExtension } from './toggle-extension';
 
 interface ExtensionChipsProps {

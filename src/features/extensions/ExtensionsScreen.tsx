@@ -27,7 +27,7 @@ export function ExtensionsScreen(): ReactNode {
       isOnline={isOnline}
       isRefreshing={refresh.isPending}
       onRefresh={() => refresh.mutate(scope)}
-      onRescan={() => router.push('/scan')}
+      onRescan={() => router.navigate('/scan')}
       siteLabel={site?.label ?? 'your site'}
     />
   );

@@ -1,17 +1,15 @@
 import Blocks from 'lucide-react-native/icons/blocks';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FailureCard } from '@/components/ui/failure-card';
 import { IconButton } from '@/components/ui/icon-button';
-import { ListRow } from '@/components/ui/list-row';
 import { LoadingState } from '@/components/ui/loading-state';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { LargeTitle } from '@/components/ui/screen-header';
 import type { StoredCatalog } from '@/db/site-catalog';
@@ -33,7 +31,7 @@ export interface ExtensionsViewProps {
   onRescan: () => void;
 }
 
-function ConnectionNotice({
+function RefreshNotice({
   isOnline,
   failure,
   isRefreshing,
@@ -42,13 +40,7 @@ function ConnectionNotice({
 }: ExtensionsViewProps): ReactNode {
   if (!isOnline) {
     return (
-      <Card>
-        <ListRow
-          icon={WifiOff}
-          subtitle="This is the saved list. It refreshes when you’re back online."
-          title="You’re offline"
-        />
-      </Card>
+      <OfflineNotice description="This is the saved list. It refreshes when you’re back online." />
     );
   }
   if (!failure) return null;
@@ -106,7 +98,7 @@ export function ExtensionsView(props: ExtensionsViewProps): ReactNode {
             />
           }
         />
-        <ConnectionNotice {...props} />
+        <RefreshNotice {...props} />
         {!catalog && !props.failure && <LoadingState />}
         {catalog?.extensions.length === 0 && (
           <EmptyState

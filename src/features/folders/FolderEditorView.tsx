@@ -14,9 +14,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { CountedFolder } from '@/db/folders';
+import { formatChatCount } from '@/domain/chat-count';
 import { spacing } from '@/theme/tokens';
-
-import { formatChatCount } from './folder-prompts';
 
 interface FolderEditorViewProps {
   folders: CountedFolder[];

@@ -1,13 +1,10 @@
 import { confirmAction } from '@/components/sheet/confirm-sheet';
 import { promptText } from '@/components/sheet/prompt-sheet';
 import { type CountedFolder, createFolder, deleteFolder, renameFolder } from '@/db/folders';
+import { formatChatCount } from '@/domain/chat-count';
 import type { Folder } from '@/domain/folder';
 import type { Scope } from '@/domain/scope';
 import type { Runtime } from '@/runtime/create-runtime';
-
-export function formatChatCount(count: number): string {
-  return count === 1 ? '1 chat' : `${count.toLocaleString()} chats`;
-}
 
 /** Resolves with the new folder, or null when the sheet was dismissed. */
 export async function promptNewFolder(runtime: Runtime, scope: Scope): Promise<Folder | null> {

@@ -20,7 +20,7 @@ import type { ModelLibraryState } from '@/inference/model-library';
 import { useTheme } from '@/theme/theme';
 
 import type { ModelActions } from './model-actions';
-import { formatAddress } from './model-text';
+import { formatDownloadAddress } from './model-text';
 import { ModelRow } from './ModelRow';
 import { type LibraryStatus, selectNextStep } from './next-step';
 import { NextStepCard } from './NextStepCard';
@@ -81,7 +81,7 @@ function ModelSections({ content, actions }: ModelSectionsProps): ReactNode {
             hasChevron
             icon={Link}
             onPress={actions.onEditAddress}
-            subtitle={downloadAddress ? formatAddress(downloadAddress) : 'Not set'}
+            subtitle={downloadAddress ? formatDownloadAddress(downloadAddress) : 'Not set'}
             title="Download address"
           />
         </Card>

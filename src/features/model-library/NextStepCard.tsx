@@ -5,13 +5,13 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import FileInput from 'lucide-react-native/icons/file-input';
 import Link from 'lucide-react-native/icons/link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/theme/tokens';
 
@@ -23,7 +23,7 @@ interface StepLayoutProps {
   icon: LucideIcon;
   title: string;
   description: string;
-  children?: ReactNode;
+  children: ReactNode;
 }
 
 function StepLayout({ icon, title, description, children }: StepLayoutProps): ReactNode {
@@ -31,7 +31,7 @@ function StepLayout({ icon, title, description, children }: StepLayoutProps): Re
     <Card>
       <View style={styles.content}>
         <View style={styles.message}>
-          <Avatar icon={icon} isProminent={!!children} />
+          <Avatar icon={icon} isProminent />
           <View aria-live="polite" style={styles.text}>
             <Text role="heading" variant="header">
               {title}
@@ -39,7 +39,7 @@ function StepLayout({ icon, title, description, children }: StepLayoutProps): Re
             <Text color="textSecondary">{description}</Text>
           </View>
         </View>
-        {!!children && <View style={styles.buttons}>{children}</View>}
+        <View style={styles.buttons}>{children}</View>
       </View>
     </Card>
   );
@@ -98,11 +98,7 @@ export function NextStepCard({ step, actions }: NextStepCardProps): ReactNode {
       );
     case 'goOnline':
       return (
-        <StepLayout
-          description="Connect to download a model. The ones that are ready keep working."
-          icon={WifiOff}
-          title="You’re offline"
-        />
+        <OfflineNotice description="Connect to download a model. After that, it works without a connection." />
       );
   }
 }

@@ -4,7 +4,7 @@ import type { LocalModel } from '@/domain/local-model';
 import { findCatalogEntry } from '@/inference/catalog';
 import type { ModelLibrary } from '@/inference/model-library';
 
-import { formatAddress, formatMegabytes, formatRam } from './model-text';
+import { formatDownloadAddress, formatMegabytes, formatRam } from './model-text';
 
 export function promptDownloadAddress(library: ModelLibrary): Promise<boolean> {
   const { builtInDownloadAddress, state, setDownloadAddress } = library;
@@ -13,9 +13,9 @@ export function promptDownloadAddress(library: ModelLibrary): Promise<boolean> {
     subtitle: 'A public web folder that holds the model files, such as one on your own site.',
     label: 'Address',
     hint: builtInDownloadAddress
-      ? `Leave it empty to use ${formatAddress(builtInDownloadAddress)}.`
+      ? `Leave it empty to use ${formatDownloadAddress(builtInDownloadAddress)}.`
       : 'It needs one folder for each model, such as qwen3.5-0.8b.',
-    initialValue: formatAddress(state.getState().downloadAddress ?? ''),
+    initialValue: formatDownloadAddress(state.getState().downloadAddress ?? ''),
     submitLabel: 'Save',
     inputProps: {
       autoCapitalize: 'none',

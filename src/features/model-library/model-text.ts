@@ -35,6 +35,7 @@ export function describeTimeLeft(seconds: number): string {
   return minutes < 90 ? `About ${minutes} min left` : `About ${Math.round(minutes / 60)} hr left`;
 }
 
-export function formatAddress(address: string): string {
+/** Keeps `http://`, so that the result parses back to `address`. */
+export function formatDownloadAddress(address: string): string {
   return address.replace(/^https:\/\//, '');
 }

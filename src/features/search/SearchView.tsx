@@ -7,8 +7,8 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { SearchResult } from '@/db/search';
+import { formatChatCount } from '@/domain/chat-count';
 import { parseSearchQuery } from '@/domain/search-terms';
-import { formatChatCount } from '@/features/folders/folder-prompts';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { SearchPlaceholder, type SearchPlaceholderProps } from './SearchPlaceholder';
@@ -19,6 +19,8 @@ export interface SearchViewProps extends SearchPlaceholderProps {
   results: SearchResult[];
   hasMoreResults: boolean;
   today: Date;
+  isSidebar?: boolean;
+  selectedConversationId?: string;
   onQueryChange: (query: string) => void;
   onOpen: (result: SearchResult) => void;
   onEndReached: () => void;
@@ -38,7 +40,7 @@ export function SearchView(props: SearchViewProps): ReactNode {
   );
 
   return (
-    <Screen>
+    <Screen isGrouped={props.isSidebar}>
       <View style={[styles.column, styles.bar]}>
         <View style={styles.field}>
           <SearchField
@@ -71,7 +73,13 @@ export function SearchView(props: SearchViewProps): ReactNode {
         onEndReached={props.onEndReached}
         onEndReachedThreshold={1}
         renderItem={({ item }) => (
-          <SearchResultRow onOpen={onOpen} phrases={phrases} result={item} today={today} />
+          <SearchResultRow
+            isSelected={item.conversationId === props.selectedConversationId}
+            onOpen={onOpen}
+            phrases={phrases}
+            result={item}
+            today={today}
+          />
         )}
         windowSize={5}
       />

@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { spacing } from '@/theme/tokens';
+
+import { Icon } from './icon';
+import { Text } from './text';
 
 interface RowDetailProps {
   icon?: LucideIcon;
