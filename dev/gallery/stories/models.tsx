@@ -1,4 +1,3 @@
-import { toFailure } from '@/domain/failure';
 import type { LocalModel } from '@/domain/local-model';
 import type { ModelActions } from '@/features/model-library/model-actions';
 import { type LibraryContent, ModelLibraryView } from '@/features/model-library/ModelLibraryView';
@@ -36,9 +35,13 @@ function createStory(changes: Partial<LibraryContent> | null, hasFailed = false)
     importingFileName: null,
     ...changes,
   };
-  const failure = hasFailed ? toFailure(new Error()) : null;
   const render = () => (
-    <ModelLibraryView actions={ACTIONS} content={content} failure={failure} onReload={doNothing} />
+    <ModelLibraryView
+      actions={ACTIONS}
+      content={content}
+      hasReadError={hasFailed}
+      onReload={doNothing}
+    />
   );
   return { frame: 'screen', render };
 }

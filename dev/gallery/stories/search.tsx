@@ -1,5 +1,4 @@
 import type { SearchResult } from '@/db/search';
-import { toFailure } from '@/domain/failure';
 import { DEVICE_SCOPE } from '@/domain/scope';
 import { SearchView, type SearchViewProps } from '@/features/search/SearchView';
 
@@ -55,8 +54,8 @@ function createSearchStory(query: string, props: Partial<SearchViewProps> = {}):
   const render = () => (
     <SearchView
       answeredQuery={query}
-      failure={null}
       hasMoreResults={false}
+      hasReadError={false}
       isSearching={false}
       onCancel={doNothing}
       onEndReached={doNothing}
@@ -78,6 +77,11 @@ export const stories: Stories = {
   searching: createSearchStory('invoice', { answeredQuery: '', isSearching: true }),
   results: createSearchStory('invoice', { results: RESULTS }),
   'long-text': createSearchStory('invoice', { results: LONG_RESULTS, hasMoreResults: true }),
+  sidebar: createSearchStory('invoice', {
+    results: RESULTS,
+    isSidebar: true,
+    selectedConversationId: RESULTS[0]!.conversationId,
+  }),
   'no-results': createSearchStory('croquembouche'),
-  error: createSearchStory('invoice', { failure: toFailure(new Error('SQLITE_IOERR')) }),
+  error: createSearchStory('invoice', { hasReadError: true }),
 };

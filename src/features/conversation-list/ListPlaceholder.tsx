@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -7,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LoadingState } from '@/components/ui/loading-state';
+import { ReadErrorState } from '@/components/ui/read-error-state';
 
 export interface ListPlaceholderProps {
   status: 'pending' | 'error' | 'success';
@@ -21,15 +21,7 @@ export interface ListPlaceholderProps {
 export function ListPlaceholder(props: ListPlaceholderProps): ReactNode {
   if (props.status === 'pending') return <LoadingState label="Loading chats" />;
   if (props.status === 'error') {
-    return (
-      <EmptyState
-        description="Nothing was deleted. Try again, or close Quoin and open it again."
-        icon={CircleAlert}
-        title="Couldn’t load your chats"
-      >
-        <Button label="Try again" onPress={props.onRetry} variant="secondary" />
-      </EmptyState>
-    );
+    return <ReadErrorState onRetry={props.onRetry} title="Couldn’t load your chats" />;
   }
 
   const startButton = <Button icon={SquarePen} label="Start a chat" onPress={props.onNewChat} />;

@@ -30,7 +30,7 @@ test('a model that does not fit is disabled, with the amount to free', async () 
   await renderApp('/models', services);
 
   expect(await findButton('Download Gemma 4 E2B')).toBeDisabled();
-  expect(screen.getByText('Free up 1.8 GB to download this model')).toBeVisible();
+  expect(screen.getByText('Free up 1.8 GB to download it')).toBeVisible();
 });
 
 test('a model that needs more memory asks before it downloads', async () => {

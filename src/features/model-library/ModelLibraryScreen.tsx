@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { countConversations } from '@/db/conversation-list';
-import { toFailure } from '@/domain/failure';
 import { createQueryKey } from '@/runtime/query-client';
 import { useRuntime } from '@/runtime/runtime-context';
 import { useActiveScope, useIsOnline } from '@/runtime/site-hooks';
@@ -23,7 +22,7 @@ export function ModelLibraryScreen(): ReactNode {
   const libraryState = useStore(modelLibrary.state);
   const actions = useModelActions();
 
-  const { data, error, refetch } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: createQueryKey(['localModels', 'conversations'], 'modelLibrary', scope),
     queryFn: async () => ({
       models: await modelLibrary.listModels(),
@@ -45,7 +44,7 @@ export function ModelLibraryScreen(): ReactNode {
     <ModelLibraryView
       actions={actions}
       content={content ?? null}
-      failure={error && toFailure(error)}
+      hasReadError={isError}
       onReload={() => void refetch()}
     />
   );

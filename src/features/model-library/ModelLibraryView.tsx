@@ -5,16 +5,14 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { FailureCard } from '@/components/ui/failure-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadingState } from '@/components/ui/loading-state';
+import { ReadErrorState } from '@/components/ui/read-error-state';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { LargeTitle } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
-import type { Failure } from '@/domain/failure';
 import type { LocalModel } from '@/domain/local-model';
 import type { ModelLibraryState } from '@/inference/model-library';
 import { useTheme } from '@/theme/theme';
@@ -91,15 +89,15 @@ function ModelSections({ content, actions }: ModelSectionsProps): ReactNode {
 }
 
 interface ModelLibraryViewProps {
-  /** Null while it loads, and after `failure`. */
+  /** Null while it loads, and when the first read fails. */
   content: LibraryContent | null;
-  failure: Failure | null;
+  hasReadError: boolean;
   actions: ModelActions;
   onReload: () => void;
 }
 
 export function ModelLibraryView(props: ModelLibraryViewProps): ReactNode {
-  const { content, failure, actions, onReload } = props;
+  const { content, hasReadError, actions, onReload } = props;
   return (
     <Screen isGrouped>
       <ScreenScrollView>
@@ -116,11 +114,9 @@ export function ModelLibraryView(props: ModelLibraryViewProps): ReactNode {
           }
         />
         {content && <ModelSections actions={actions} content={content} />}
-        {!content && !failure && <LoadingState label="Loading models" />}
-        {!content && failure && (
-          <FailureCard failure={failure}>
-            <Button isCompact label="Try again" onPress={onReload} variant="elevated" />
-          </FailureCard>
+        {!content && !hasReadError && <LoadingState label="Loading models" />}
+        {!content && hasReadError && (
+          <ReadErrorState onRetry={onReload} title="Couldn’t load your models" />
         )}
       </ScreenScrollView>
     </Screen>

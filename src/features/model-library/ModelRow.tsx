@@ -99,9 +99,9 @@ export function ModelRow({ model, progress, device, actions }: ModelRowProps): R
         <View style={styles.details}>
           {hasProgress && <DownloadStatus model={model} progress={progress} />}
           {shortfallMb > 0 && (
-            <Warning text={`Free up ${formatShortfall(shortfallMb)} to download this model`} />
+            <Warning text={`Free up ${formatShortfall(shortfallMb)} to download it`} />
           )}
-          {isRamLow && <Warning text="Needs more memory than this device has" />}
+          {isRamLow && <Warning text="Too little memory on this device" />}
         </View>
       )}
 

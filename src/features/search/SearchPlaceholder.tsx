@@ -1,12 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LoadingState } from '@/components/ui/loading-state';
-import type { Failure } from '@/domain/failure';
+import { ReadErrorState } from '@/components/ui/read-error-state';
 
 export interface SearchPlaceholderProps {
   /** The query that was answered last, which lags behind the field while a search runs. */
@@ -14,22 +12,16 @@ export interface SearchPlaceholderProps {
   /** Null in the device scope. */
   siteLabel: string | null;
   isSearching: boolean;
-  failure: Failure | null;
+  hasReadError: boolean;
   onRetry: () => void;
 }
 
 /** What the search screen shows while it has no results. */
 export function SearchPlaceholder(props: SearchPlaceholderProps): ReactNode {
-  const { answeredQuery, siteLabel, failure } = props;
+  const { answeredQuery, siteLabel } = props;
   const location = siteLabel === null ? 'on this device' : `on ${siteLabel} and this device`;
 
-  if (failure) {
-    return (
-      <EmptyState description={failure.detail} icon={CircleAlert} title="Couldn’t search">
-        <Button label="Try again" onPress={props.onRetry} variant="secondary" />
-      </EmptyState>
-    );
-  }
+  if (props.hasReadError) return <ReadErrorState onRetry={props.onRetry} title="Couldn’t search" />;
   if (answeredQuery !== '') {
     return (
       <EmptyState

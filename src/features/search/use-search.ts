@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { searchConversations, type SearchCursor, type SearchResult } from '@/db/search';
-import { toFailure } from '@/domain/failure';
 import { useChatNavigation } from '@/features/navigation/use-chat-navigation';
 import { createQueryKey } from '@/runtime/query-client';
 import { useRuntime } from '@/runtime/runtime-context';
@@ -58,7 +57,7 @@ export function useSearch({
     results: pages.flatMap((page) => page.results),
     hasMoreResults: Boolean(pages.at(-1)?.nextCursor),
     isSearching: query !== '' && search.isFetching,
-    failure: search.error && toFailure(search.error),
+    hasReadError: search.isError,
     siteLabel: site?.label ?? null,
     today,
     onQueryChange: setFieldText,

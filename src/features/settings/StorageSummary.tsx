@@ -13,32 +13,36 @@ const CATEGORIES = [
   { key: 'cache', label: 'Cache', color: 'iconDisabled' },
 ] as const;
 
-const EMPTY_USAGE: StorageUsage = { models: 0, chats: 0, cache: 0, free: 0 };
+/** Draws an empty bar. */
+const EMPTY_USAGE: StorageUsage = { models: 0, chats: 0, cache: 0, free: 1 };
 
 /** `usage` is undefined while it is measured; the layout then keeps its height. */
 export function StorageSummary({ usage }: { usage: StorageUsage | undefined }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const sizes = usage ?? EMPTY_USAGE;
-  const total = sizes.models + sizes.chats + sizes.cache;
+  const byteCounts = usage ?? EMPTY_USAGE;
+  const usedByteCount = byteCounts.models + byteCounts.chats + byteCounts.cache;
 
   return (
     <View accessible style={styles.summary}>
       <View style={styles.totals}>
-        <Text variant="label">{usage ? `${formatByteCount(total)} used` : 'Measuring…'}</Text>
+        <Text variant="label">
+          {usage ? `${formatByteCount(usedByteCount)} used` : 'Measuring…'}
+        </Text>
         {usage && (
           <Text color="textSecondary" variant="caption">
             {formatByteCount(usage.free)} free
           </Text>
         )}
       </View>
-      <View style={[styles.bar, total === 0 && styles.emptyBar]}>
-        {CATEGORIES.filter(({ key }) => sizes[key] > 0).map(({ key, color }) => (
+      <View style={styles.bar}>
+        {CATEGORIES.filter(({ key }) => byteCounts[key] > 0).map(({ key, color }) => (
           <View
             key={key}
-            style={[styles.segment, { backgroundColor: colors[color], flexGrow: sizes[key] }]}
+            style={[styles.segment, { backgroundColor: colors[color], flexGrow: byteCounts[key] }]}
           />
         ))}
+        <View style={[styles.freeSegment, { flexGrow: byteCounts.free }]} />
       </View>
       <View style={styles.legend}>
         {CATEGORIES.map(({ key, label, color }) => (
@@ -70,8 +74,8 @@ const useStyles = createStylesHook((colors) => ({
     height: 8,
     overflow: 'hidden',
   },
-  emptyBar: { backgroundColor: colors.backgroundControl },
   segment: { flexBasis: spacing.xs },
+  freeSegment: { backgroundColor: colors.backgroundControl },
   legend: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
   legendItem: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   dot: { borderRadius: radii.pill, height: 7, width: 7 },
