@@ -7,8 +7,8 @@ import path from 'node:path';
 import express from 'express';
 
 const SQLITE_SOURCE_DIRECTORY = path.join(
-  __dirname,
-  '../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm',
+  path.dirname(require.resolve('@sqlite.org/sqlite-wasm/package.json')),
+  'sqlite-wasm/jswasm',
 );
 const SQLITE_PUBLIC_DIRECTORY = path.join(__dirname, 'public/sqlite');
 const EXPORT_DIRECTORY = path.join(__dirname, 'dist');

@@ -1,7 +1,7 @@
 import { expect, type Page, test as base } from '@playwright/test';
 
-import { type FakeSites, startFakeSites } from '../dev/sites/start-fake-sites';
 import { PREVIEW_SETTINGS_KEY, type PreviewSettings } from '../dev/preview-settings';
+import { type FakeSites, startFakeSites } from '../dev/sites/start-fake-sites';
 
 export { expect };
 

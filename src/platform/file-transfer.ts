@@ -1,4 +1,4 @@
-export interface FileUploadRequest {
+interface FileUploadRequest {
   url: string;
   fileUri: string;
   fieldName: string;
@@ -11,7 +11,7 @@ export interface FileUploadRequest {
   onProgress: (fraction: number) => void;
 }
 
-export interface FileUploadResponse {
+interface FileUploadResponse {
   status: number;
   body: string;
 }

@@ -64,7 +64,9 @@ describe.each(THEMES)('the %s theme with accent %s', (scheme, accent) => {
   test('every status colour is readable on its own tint', () => {
     const unreadablePairs = STATUS_COLORS.flatMap((text) =>
       BACKGROUNDS.slice(0, 3)
-        .filter((name) => !isReadable(colors[text], blendOver(createTint(colors[text]), colors[name])))
+        .filter(
+          (name) => !isReadable(colors[text], blendOver(createTint(colors[text]), colors[name])),
+        )
         .map((name) => `${text} on ${name}`),
     );
 
@@ -74,6 +76,8 @@ describe.each(THEMES)('the %s theme with accent %s', (scheme, accent) => {
   test('textOnAccent is readable on the accent and on danger', () => {
     const fills = [colors.accent, colors.danger];
 
-    expect(fills.filter((fill) => !isReadable(colors.textOnAccent, parseChannels(fill)))).toEqual([]);
+    expect(fills.filter((fill) => !isReadable(colors.textOnAccent, parseChannels(fill)))).toEqual(
+      [],
+    );
   });
 });
