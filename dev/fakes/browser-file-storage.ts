@@ -53,6 +53,9 @@ export async function openBrowserFileStorage(): Promise<FileStorage> {
 
     deletePath: (path) => deleteFiles(listFiles(path)),
 
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+    listPaths: async (directoryPath) => listFiles(directoryPath).map(([path]) => path),
+
     async getSize(path) {
       const blobs = listFiles(path).map(([, file]) => file.blob);
       return blobs.length > 0 ? sumSizes(blobs) : null;

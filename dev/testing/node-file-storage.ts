@@ -42,6 +42,13 @@ export function createNodeFileStorage(rootDirectory = createTemporaryDirectory()
     },
 
     deletePath: (path) => fs.rm(resolvePath(path), { force: true, recursive: true }),
+    deleteTemporaryFile: (uri) => fs.rm(fileURLToPath(uri), { force: true }),
+
+    async listPaths(directoryPath) {
+      const names = await fs.readdir(resolvePath(directoryPath)).catch(() => []);
+      return names.map((name) => `${directoryPath}/${name}`);
+    },
+
     getSize: (path) => measurePath(resolvePath(path)),
     readPrefix: async (uri, byteCount) => (await readFileAtUri(uri)).subarray(0, byteCount),
 

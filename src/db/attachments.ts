@@ -56,6 +56,13 @@ export async function saveUpload(
   );
 }
 
+export async function listAttachmentPaths(database: Database): Promise<string[]> {
+  const rows = await database.read((session) =>
+    session.select({ localPath: attachments.localPath }).from(attachments),
+  );
+  return rows.map(({ localPath }) => localPath);
+}
+
 /** The attachments that no message and no draft refers to. */
 export function listUnreferencedAttachments(database: Database): Promise<Attachment[]> {
   return database.read((session) =>

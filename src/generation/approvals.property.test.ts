@@ -3,13 +3,10 @@ import fc from 'fast-check';
 import { toolCalls } from '@/db/schema';
 import { findAwaitingToolCall } from '@/db/tool-calls';
 import type { ToolCall } from '@/domain/tool-call';
-import {
-  type ConnectedApp,
-  PROTOCOLS,
-  withConnectedApp,
-} from '@dev/testing/generation/connected-app';
+import { type ConnectedApp, withConnectedApp } from '@dev/testing/generation/connected-app';
 import { CHAT_ID } from '@dev/testing/generation/seed-data';
 import { waitUntil } from '@dev/testing/generation/test-app';
+import { PROTOCOLS } from '@dev/testing/sites/contract-fixture';
 
 const actionArbitrary = fc.constantFrom(
   'approve',

@@ -5,6 +5,7 @@ import type { Attachment } from '@/domain/attachment';
 import { DEVICE_SCOPE } from '@/domain/scope';
 import { launchManualApp, type ManualApp } from '@dev/testing/generation/manual-app';
 import { CHAT_ID, LOCAL_MODEL, seedTurn, SITE_ID } from '@dev/testing/generation/seed-data';
+import { writeTemporaryFile } from '@dev/testing/node-file-storage';
 
 let app: ManualApp;
 let photo: Attachment;
@@ -100,4 +101,13 @@ test('a launch deletes only the drafts whose conversation or site is gone', asyn
 
   const texts = await Promise.all(keys.map((key) => readDraftText(database, key)));
   expect(texts).toEqual(['Text', 'Text', 'Text', '']);
+});
+
+test('a launch deletes only the file whose row was never stored', async () => {
+  const { files } = app.services;
+  await files.importFile(await writeTemporaryFile('image'), 'attachments/orphan.png');
+
+  await app.relaunch();
+
+  expect(await files.listPaths('attachments')).toEqual([photo.localPath]);
 });

@@ -5,13 +5,10 @@ import { findAwaitingToolCall } from '@/db/tool-calls';
 import type { Attachment } from '@/domain/attachment';
 import { isFailureKind } from '@/domain/failure';
 import { callTool, type ReplyStep } from '@dev/sites/model/reply-step';
-import {
-  type ConnectedApp,
-  PROTOCOLS,
-  withConnectedApp,
-} from '@dev/testing/generation/connected-app';
+import { type ConnectedApp, withConnectedApp } from '@dev/testing/generation/connected-app';
 import { CHAT_ID } from '@dev/testing/generation/seed-data';
 import { waitUntil } from '@dev/testing/generation/test-app';
+import { PROTOCOLS } from '@dev/testing/sites/contract-fixture';
 
 const QUESTION = 'Announce this loaf';
 

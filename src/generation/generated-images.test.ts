@@ -1,6 +1,9 @@
+import { existsSync } from 'node:fs';
+
 import type { BranchMessage } from '@/domain/message';
 import { launchManualApp, type ManualApp, SITE_URL } from '@dev/testing/generation/manual-app';
 import { CHAT_ID } from '@dev/testing/generation/seed-data';
+import { waitUntil } from '@dev/testing/generation/test-app';
 import { readFileAtUri, writeTemporaryFile } from '@dev/testing/node-file-storage';
 
 const IMAGE_URL = `${SITE_URL}/uploads/image.png`;
@@ -31,6 +34,26 @@ test('an image from the site is saved with the reply', async () => {
   });
   const file = await readFileAtUri(app.services.files.resolveUri(reply.attachments[0]!.localPath));
   expect(file.toString()).toBe('image bytes');
+});
+
+test('the download is deleted once the image is saved', async () => {
+  await answerWithImage(IMAGE_URL);
+
+  const downloadUri = await downloadFile.mock.results[0]!.value;
+  await expect(readFileAtUri(downloadUri)).rejects.toThrow('ENOENT');
+});
+
+test('an image that is stopped while it is encoded leaves no copy', async () => {
+  const copyUri = await writeTemporaryFile('encoded bytes');
+  jest.spyOn(app.services.imageEncoder, 'encodeImage').mockImplementationOnce(async () => {
+    await app.generation.stopReply(CHAT_ID);
+    return { uri: copyUri, width: 1, height: 1 };
+  });
+
+  await answerWithImage(IMAGE_URL);
+
+  await waitUntil(() => !existsSync(new URL(copyUri)));
+  expect(await app.services.files.listPaths('attachments')).toEqual([]);
 });
 
 test.each([

@@ -1,17 +1,14 @@
 import { saveGeneratedImage } from '@/db/attachments';
 import { findSite } from '@/db/sites';
-import type { Attachment, ImageMimeType } from '@/domain/attachment';
+import type { ImageMimeType } from '@/domain/attachment';
 import { FailureError } from '@/domain/failure';
+import { isSameOrigin } from '@/site/http/site-authorization';
 
+import { storeAttachment } from './attachment-files';
 import type { ReplyContext } from './reply-context';
 import { IMAGE_NOT_SAVED } from './reply-failures';
 
 const MAX_IMAGE_DIMENSION = 4096;
-
-/** The trailing slash keeps out `example.com.evil.test` and `example.com@evil.test`. */
-function isOnOrigin(url: string, baseUrl: string): boolean {
-  return url.toLowerCase().startsWith(`${new URL(baseUrl).origin}/`);
-}
 
 function formatMarkdownImage(url: string): string {
   return `![Generated image](<${url.replace(/[<>\\\s]/g, encodeURIComponent)}>)`;
@@ -25,36 +22,19 @@ export function linkImage({ buffer }: Pick<ReplyContext, 'buffer'>, url: string)
 }
 
 async function downloadImage(context: ReplyContext, url: string): Promise<void> {
-  const { database, files, fileTransfer, imageEncoder, createId } = context.services;
+  const { database, files, fileTransfer, imageEncoder } = context.services;
   const { signal } = context.listener;
   const mime: ImageMimeType = /\.jpe?g(\?|$)/i.test(url) ? 'image/jpeg' : 'image/png';
   const downloadUri = await fileTransfer.downloadFile(url, signal);
   // Encoding proves that the file is an image, and measures it.
-  const { uri, width, height } = await imageEncoder.encodeImage(downloadUri, {
-    mime,
-    maxDimension: MAX_IMAGE_DIMENSION,
-    quality: 0.95,
-  });
-  if (signal.aborted) return;
+  const image = await imageEncoder
+    .encodeImage(downloadUri, { mime, maxDimension: MAX_IMAGE_DIMENSION, quality: 0.95 })
+    .finally(() => files.deleteTemporaryFile(downloadUri));
+  if (signal.aborted) return files.deleteTemporaryFile(image.uri);
 
-  const id = createId();
-  const localPath = `attachments/${id}.${mime === 'image/jpeg' ? 'jpg' : 'png'}`;
-  const image: Attachment = {
-    id,
-    localPath,
-    mime,
-    width,
-    height,
-    uploadedUrl: url,
-    uploadId: null,
-  };
-  try {
-    await files.importFile(uri, localPath);
-    await saveGeneratedImage(database, context.turn.replyId, image);
-  } catch (error) {
-    await files.deletePath(localPath);
-    throw error;
-  }
+  await storeAttachment(context.services, { ...image, mime }, (attachment) =>
+    saveGeneratedImage(database, context.turn.replyId, { ...attachment, uploadedUrl: url }),
+  );
 }
 
 /**
@@ -63,7 +43,7 @@ async function downloadImage(context: ReplyContext, url: string): Promise<void> 
  */
 export async function saveSiteImages(context: ReplyContext, urls: Set<string>): Promise<void> {
   const site = await findSite(context.services.database, context.turn.conversation.scope);
-  const siteUrls = [...urls].filter((url) => site && isOnOrigin(url, site.baseUrl));
+  const siteUrls = [...urls].filter((url) => site && isSameOrigin(url, site.baseUrl));
   for (const url of siteUrls) {
     if (context.listener.signal.aborted) return;
     context.buffer.setStatus('Saving image');

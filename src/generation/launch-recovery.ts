@@ -1,7 +1,7 @@
 import { deleteOrphanedDrafts } from '@/db/drafts';
 import { listUnfinishedReplies } from '@/db/messages';
 
-import { deleteUnreferencedAttachments } from './attachment-cleanup';
+import { deleteOrphanedFiles, deleteUnreferencedAttachments } from './attachment-cleanup';
 import type { GenerationServices } from './generation-services';
 import type { ReplyEndWriter } from './reply-end-writer';
 import { APP_CLOSED } from './reply-failures';
@@ -23,6 +23,7 @@ export async function recoverFromLastLaunch(
   try {
     await deleteOrphanedDrafts(database);
     await deleteUnreferencedAttachments(database, files);
+    await deleteOrphanedFiles(database, files);
   } catch {
     // The app has to open on a full disk, so that the user can free space. The next launch retries.
   }

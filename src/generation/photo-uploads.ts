@@ -49,9 +49,13 @@ async function uploadPhoto(
     if (!isFailureKind(error, 'tooLarge')) throw error;
   }
   const copy = await imageEncoder.encodeImage(uri, SMALLER_COPY);
-  return sendFile(copy.uri, SMALLER_COPY.mime).catch((cause: unknown) => {
+  try {
+    return await sendFile(copy.uri, SMALLER_COPY.mime);
+  } catch (cause) {
     throw isFailureKind(cause, 'tooLarge') ? new FailureError(PHOTO_TOO_LARGE, { cause }) : cause;
-  });
+  } finally {
+    await files.deleteTemporaryFile(copy.uri);
+  }
 }
 
 /** Uploads the photos that the site does not hold, and returns every upload by attachment id. */

@@ -7,10 +7,10 @@ import type { BranchMessage } from '@/domain/message';
 import {
   type ConnectedApp,
   LOCAL_REPLY_PREFIX,
-  PROTOCOLS,
   withConnectedApp,
 } from '@dev/testing/generation/connected-app';
 import { CHAT_ID, LOCAL_MODEL } from '@dev/testing/generation/seed-data';
+import { PROTOCOLS } from '@dev/testing/sites/contract-fixture';
 
 const actionArbitrary = fc.record({
   type: fc.constantFrom('send', 'send', 'answerOffline', 'edit', 'regenerate', 'branch', 'switch'),

@@ -26,6 +26,16 @@ export const expoFileStorage: FileStorage = {
 
   deletePath: async (path) => findEntry(path)?.delete(),
 
+  async deleteTemporaryFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  async listPaths(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map(({ name }) => `${directoryPath}/${name}`) : [];
+  },
+
   getSize: async (path) => findEntry(path)?.size ?? null,
 
   async readPrefix(uri, byteCount) {

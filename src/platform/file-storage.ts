@@ -6,6 +6,10 @@ export interface FileStorage {
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Deletes a file or a whole directory. A missing one is not an error. */
   deletePath(path: string): Promise<void>;
+  /** Deletes a temporary file, such as a picker's result. A missing one is not an error. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** The paths of a directory's entries; empty when the directory is missing. */
+  listPaths(directoryPath: string): Promise<string[]>;
   /** The bytes in a file or a whole directory; null when it is missing. */
   getSize(path: string): Promise<number | null>;
   /** Up to `byteCount` bytes from the start of a file. */

@@ -5,6 +5,7 @@ import { DEVICE_SCOPE } from '@/domain/scope';
 import { type FakeSites, startFakeSites } from '@dev/sites/start-fake-sites';
 import { createMemoryStore } from '@dev/testing/memory-store';
 import { openTestDatabase } from '@dev/testing/node-sql-driver';
+import { PROTOCOLS } from '@dev/testing/sites/contract-fixture';
 import { createTestServices } from '@dev/testing/test-services';
 
 import { createSiteRegistry } from './site-registry';
@@ -31,7 +32,7 @@ async function setUpRegistry() {
   return { ...dependencies, dependencies, tokens, settings, registry, connect };
 }
 
-describe.each(['socket', 'aiEngine'] as const)('over %s', (protocol) => {
+describe.each(PROTOCOLS)('over %s', (protocol) => {
   test('a connected site becomes active', async () => {
     const { registry, connect } = await setUpRegistry();
 

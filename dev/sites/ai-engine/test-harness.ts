@@ -1,34 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
 import type { AiEngineConnectionCode } from '@/domain/connection-code';
-import type { Failure, FailureError } from '@/domain/failure';
-import type { ReplyEvent } from '@/domain/reply';
-import type { ToolOutcome, ToolRequest } from '@/domain/tool-call';
+import type { Failure } from '@/domain/failure';
 import { connectAiEngineSite, createAiEngineSiteClient } from '@/site/ai-engine/ai-engine-protocol';
-import type {
-  SiteClient,
-  SitePromptMessage,
-  SiteReplyRequest,
-  SiteTransport,
-  ToolDecision,
-} from '@/site/site-client';
+import type { SiteClient, SiteTransport, ToolDecision } from '@/site/site-client';
 
 import { createFetchFileTransfer } from '../../fakes/fetch-file-transfer';
+import {
+  type RecordedReply,
+  recordReply,
+  type ReplyOptions,
+} from '../../testing/sites/record-reply';
 import { type FakeAiEngineSite, startAiEngineSite } from './start-ai-engine-site';
 
 export const DRAFT_ID = 214;
 
-export interface ReplyOptions extends Partial<SiteReplyRequest> {
-  signal?: AbortSignal;
-  /** Approves every call by default. */
-  decide?: (request: ToolRequest) => ToolDecision | Promise<ToolDecision>;
-}
-
-export interface CollectedReply {
-  text: string;
-  events: ReplyEvent[];
-  approvalRequests: ToolRequest[];
-  outcomes: ToolOutcome[];
+export interface CollectedReply extends RecordedReply {
   failure: Failure | null;
 }
 
@@ -71,14 +58,6 @@ export async function connectClient(
   return createAiEngineSiteClient(credentials, transport);
 }
 
-export function createMessage(
-  role: SitePromptMessage['role'],
-  text: string,
-  fields: Partial<SitePromptMessage> = {},
-): SitePromptMessage {
-  return { role, text, uploads: [], toolCalls: [], ...fields };
-}
-
 export function approveCall(): ToolDecision {
   return { isApproved: true, jobId: randomUUID() };
 }
@@ -87,46 +66,13 @@ export function rejectCall(): ToolDecision {
   return { isApproved: false };
 }
 
+/** Resolves when the reply has ended. Approves every call by default. */
 export async function collectReply(
   client: SiteClient,
-  { signal = new AbortController().signal, decide = approveCall, ...fields }: ReplyOptions = {},
+  options: ReplyOptions = {},
 ): Promise<CollectedReply> {
-  const request: SiteReplyRequest = {
-    conversationId: 'conversation',
-    remoteId: null,
-    modelId: 'openai/gpt-5',
-    messages: [createMessage('user', 'Hello')],
-    toolsEnabled: true,
-    extensionIds: [],
-    isImageRequest: false,
-    ...fields,
-  };
-  const reply: CollectedReply = {
-    text: '',
-    events: [],
-    approvalRequests: [],
-    outcomes: [],
-    failure: null,
-  };
-  await client
-    .streamReply(request, {
-      signal,
-      onEvent(event) {
-        reply.events.push(event);
-        if (event.type === 'textDelta') reply.text += event.text;
-        if (event.type === 'textReplaced') reply.text = event.text;
-        if (event.type === 'toolResult') reply.outcomes.push(event.outcome);
-      },
-      async requestApproval(toolRequest) {
-        reply.approvalRequests.push(toolRequest);
-        return decide(toolRequest);
-      },
-    })
-    .catch((error: FailureError) => {
-      if (!error.failure) throw error;
-      reply.failure = error.failure;
-    });
-  return reply;
+  const reply = recordReply(client, { modelId: 'openai/gpt-5', decide: approveCall, ...options });
+  return Object.assign(reply, { failure: await reply.ending });
 }
 
 /** Returns the bodies of the logged requests whose path contains `route`. */

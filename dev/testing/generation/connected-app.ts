@@ -4,6 +4,7 @@ import { openDatabase } from '@/db/database';
 import { readCatalog } from '@/db/site-catalog';
 import { parseConnectionCode } from '@/domain/connection-code';
 import type { Scope } from '@/domain/scope';
+import type { SiteProtocol } from '@/domain/site';
 import type { ModelChoice } from '@/generation/generation-manager';
 import type { LocalReplySource } from '@/inference/local-reply';
 import { connectSite } from '@/site/connect-site';
@@ -13,8 +14,6 @@ import type { FakeSite } from '../../sites/fake-site';
 import { startFakeSites } from '../../sites/start-fake-sites';
 import { createTestServices } from '../test-services';
 import { launchTestApp, seedLocalModel, type TestApp } from './test-app';
-
-export const PROTOCOLS = ['socket', 'aiEngine'] as const;
 
 /** The start of every on-device reply. */
 export const LOCAL_REPLY_PREFIX = 'On-device answer';
@@ -72,7 +71,7 @@ async function connectApp(site: FakeSite): Promise<ConnectedApp> {
 }
 
 export async function withConnectedApp<Result>(
-  protocol: (typeof PROTOCOLS)[number],
+  protocol: SiteProtocol,
   operation: (app: ConnectedApp) => Promise<Result>,
 ): Promise<Result> {
   const sites = await startFakeSites();

@@ -19,12 +19,18 @@ export interface RecordedReply {
 }
 
 export interface ReplyOptions extends Partial<SiteReplyRequest> {
+  /** Stops the reply, as `stop` does. */
+  signal?: AbortSignal;
   /** Rejects every call by default. */
   decide?: (request: ToolRequest) => ToolDecision | Promise<ToolDecision>;
 }
 
-export function createMessage(role: SitePromptMessage['role'], text: string): SitePromptMessage {
-  return { role, text, uploads: [], toolCalls: [] };
+export function createMessage(
+  role: SitePromptMessage['role'],
+  text: string,
+  fields: Partial<SitePromptMessage> = {},
+): SitePromptMessage {
+  return { role, text, uploads: [], toolCalls: [], ...fields };
 }
 
 /** Resolves with the failure that `operation` rejects with, or null when it succeeds. */
@@ -40,7 +46,7 @@ export function catchFailure(operation: Promise<unknown>): Promise<Failure | nul
 
 export function recordReply(
   client: SiteClient,
-  { decide, ...overrides }: ReplyOptions = {},
+  { decide, signal, ...overrides }: ReplyOptions = {},
 ): RecordedReply {
   const controller = new AbortController();
   const request: SiteReplyRequest = {
@@ -62,7 +68,7 @@ export function recordReply(
   };
 
   const streaming = client.streamReply(request, {
-    signal: controller.signal,
+    signal: signal ? AbortSignal.any([signal, controller.signal]) : controller.signal,
     onEvent(event) {
       record.events.push(event);
       if (event.type === 'textDelta') record.text += event.text;

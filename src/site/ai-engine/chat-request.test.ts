@@ -2,10 +2,10 @@ import type { SitePromptMessage } from '@/site/site-client';
 import {
   collectReply,
   connectClient,
-  createMessage,
   listBodies,
   startSiteForEachTest,
 } from '@dev/sites/ai-engine/test-harness';
+import { createMessage } from '@dev/testing/sites/record-reply';
 
 const PUBLISH_CALL: SitePromptMessage['toolCalls'][number] = {
   tool: 'wp_update_post',

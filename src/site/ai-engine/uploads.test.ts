@@ -3,10 +3,10 @@ import type { SiteClient } from '@/site/site-client';
 import {
   collectReply,
   connectClient,
-  createMessage,
   startSiteForEachTest,
 } from '@dev/sites/ai-engine/test-harness';
 import { callTool } from '@dev/sites/model/reply-step';
+import { createMessage } from '@dev/testing/sites/record-reply';
 
 const fixture = startSiteForEachTest();
 

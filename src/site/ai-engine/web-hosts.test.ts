@@ -1,7 +1,6 @@
 import {
   collectReply,
   connectClient,
-  createMessage,
   createTransport,
   DRAFT_ID,
   listToolCalls,
@@ -9,6 +8,7 @@ import {
   startSiteForEachTest,
 } from '@dev/sites/ai-engine/test-harness';
 import { callTool } from '@dev/sites/model/reply-step';
+import { createMessage } from '@dev/testing/sites/record-reply';
 
 import { connectAiEngineSite } from './ai-engine-protocol';
 
