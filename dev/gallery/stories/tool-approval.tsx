@@ -22,6 +22,24 @@ const LONG_CONTENT = Array.from(
   (_, index) => `<p>Loaf number ${index + 1} comes out of the oven early on Monday.</p>`,
 ).join('\n');
 
+const BLOCK_CONTENT = `<!-- wp:heading {"level":3} -->
+<h3 class="wp-block-heading">Soups</h3>
+<!-- /wp:heading -->
+
+<!-- wp:paragraph -->
+<p>Served from <strong>Monday</strong> with <a href="https://harborbakery.example/rye">rye</a>.</p>
+<!-- /wp:paragraph -->
+
+<!-- wp:list -->
+<ul class="wp-block-list"><!-- wp:list-item -->
+<li>Leek</li>
+<!-- /wp:list-item -->
+
+<!-- wp:list-item -->
+<li>Pea</li>
+<!-- /wp:list-item --></ul>
+<!-- /wp:list -->`;
+
 function showPost(overrides: Partial<Post>): Partial<ApprovalViewProps> {
   return { snapshot: { post: { ...DRAFT_POST, ...overrides }, failure: null } };
 }
@@ -62,6 +80,14 @@ export const stories: Stories = {
       post_content: '<p>Our winter menu starts on Friday with leek soup and cardamom buns.</p>',
     },
     showPost({ status: 'publish' }),
+  ),
+  'block-diff': createStory(
+    'wp_update_post',
+    {
+      ID: 214,
+      post_content: BLOCK_CONTENT.replace('Soups', 'Winter soups').replace('Pea', 'Pumpkin'),
+    },
+    showPost({ content: BLOCK_CONTENT }),
   ),
   'long-content': createStory(
     'wp_update_post',

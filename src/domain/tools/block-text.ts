@@ -35,14 +35,20 @@ export function extractBlockText(blocks: JsonValue | undefined): string {
   return extractMarkupText(collectText(decodeJson(blocks)).join('\n'));
 }
 
+const PLAIN_DELIMITER = /<!-- \/?wp:([a-z-]+|heading \{"level":\d\}) -->\n*/g;
+const PLAIN_OPENING_TAG = /<(p|h\d|ul|ol)( class="wp-block-(heading|list)")?>/g;
+
 /**
- * Removes the markup that only divides content: paragraph tags, and block delimiters that have no
- * attributes. Links, images, scripts and block settings stay.
+ * Removes the markup that only divides content into paragraphs, headings and lists. Links, images,
+ * scripts, block settings and tags with attributes of their own stay.
  */
 export function removeStructuralMarkup(markup: string): string {
   return markup
-    .replace(/<!-- \/?wp:[a-z-]+ -->\n?|<p>/g, '')
-    .replace(/<\/p>/g, '\n\n')
+    .replace(PLAIN_DELIMITER, '')
+    .replace(PLAIN_OPENING_TAG, '')
+    .replace(/<li>/g, '• ')
+    .replace(/<\/li>\n?/g, '\n')
+    .replace(/<\/(p|h\d|ul|ol)>/g, '\n\n')
     .replace(/\n{3,}/g, '\n\n')
     .trim();
 }

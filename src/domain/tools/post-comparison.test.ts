@@ -94,6 +94,18 @@ test('keeps markup that carries content or settings', () => {
   ]);
 });
 
+test('shows the editor’s headings and lists as text', () => {
+  const content = [
+    '<!-- wp:heading {"level":3} -->\n<h3 class="wp-block-heading">Soups</h3>\n<!-- /wp:heading -->',
+    '<!-- wp:list -->\n<ul><!-- wp:list-item -->\n<li>Leek</li>\n<!-- /wp:list-item -->',
+    '<!-- wp:list-item -->\n<li>Pea</li>\n<!-- /wp:list-item --></ul>\n<!-- /wp:list -->',
+  ].join('\n\n');
+
+  expect(listChanges('wp_update_post', { post_content: content })).toEqual([
+    ['Content', 'Rye and rye.', 'Soups\n\n• Leek\n• Pea'],
+  ]);
+});
+
 test('shows structural markup when nothing else changes', () => {
   expect(listChanges('wp_update_post', { post_content: 'Rye and rye.' })).toEqual([
     ['Content', POST.content, 'Rye and rye.'],

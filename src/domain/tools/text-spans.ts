@@ -29,7 +29,11 @@ export function chunkSpans<Type extends string>(
     let offset = 0;
     while (text.length - offset > remainingLength) {
       const window = text.slice(offset, offset + remainingLength);
-      const splitIndex = findSplitIndex(window, remainingLength);
+      // A chunk that is over half full ends between words, even if none of this span fits.
+      const splitIndex =
+        remainingLength < maxLength / 2
+          ? window.search(/\S*$/)
+          : findSplitIndex(window, remainingLength);
       if (splitIndex > 0) chunk.push({ type, text: window.slice(0, splitIndex) });
       chunks.push(chunk);
       chunk = [];

@@ -1,20 +1,37 @@
 import { Fragment, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Text as NativeText, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { escapeHiddenCharacters } from '@/domain/tools/visible-text';
 import type { DiffSpan } from '@/domain/tools/word-diff';
-import { LITERAL_GLYPHS } from '@/features/tool-calls/JsonRows';
 import { createTint } from '@/theme/colors';
 import { createStylesHook } from '@/theme/theme';
-import { spacing } from '@/theme/tokens';
+import { spacing, typography } from '@/theme/tokens';
 
 const LABEL_WIDTH = 60;
+const MARKUP_STYLE = { fontFamily: typography.code.fontFamily, fontSize: typography.code.fontSize };
 
 interface ValueChangeProps {
   label: string;
   before: string | null;
   after: string;
+}
+
+/** A tag, or the end of a comment that a change has divided. */
+const MARKUP_PATTERN = /(<[^<>]*>|<!--|-->)/;
+
+/** Sets markup apart in the code font, which also does not draw `-->` as an arrow. */
+function renderMarkup(text: string): ReactNode[] {
+  return text.split(MARKUP_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      // Unlike `Text`, it inherits the colour and decoration of the change.
+      <NativeText key={index} style={MARKUP_STYLE}>
+        {part}
+      </NativeText>
+    ),
+  );
 }
 
 function formatValue(value: string): string {
@@ -43,11 +60,11 @@ export function ValueChange({ label, before, after }: ValueChangeProps): ReactNo
       <View style={styles.values}>
         {before !== null && (
           <Text color="textSecondary" style={before !== '' && styles.struck}>
-            {formatValue(before)}
+            {renderMarkup(formatValue(before))}
           </Text>
         )}
         <Text color={after ? 'textPrimary' : 'textSecondary'} variant="rowStrong">
-          {formatValue(after)}
+          {renderMarkup(formatValue(after))}
         </Text>
       </View>
     </View>
@@ -86,7 +103,7 @@ export function DiffChunk({ label, spans, isLastChunk }: DiffChunkProps): ReactN
         {spans.map(({ type, text }, index) => (
           <Fragment key={index}>
             {type === 'added' && spans[index - 1]?.type === 'removed' && THIN_SPACE}
-            <Text style={[styles.prose, styles[type]]}>{text}</Text>
+            <Text style={[styles.prose, styles[type]]}>{renderMarkup(text)}</Text>
           </Fragment>
         ))}
       </Text>
@@ -107,7 +124,7 @@ const useStyles = createStylesHook((colors) => ({
   chunk: { paddingHorizontal: 14 },
   lastChunk: { paddingBottom: spacing.md },
   chunkLabel: { paddingBottom: spacing.xs, paddingTop: spacing.md },
-  prose: { ...LITERAL_GLYPHS, lineHeight: 22 },
+  prose: { lineHeight: 22 },
   unchanged: { color: colors.textPrimary },
   omitted: { color: colors.textSecondary },
   removed: {

@@ -18,6 +18,7 @@ import type { PostSnapshot } from './post-snapshot';
 
 /** A longer value goes through the word diff, and shows only this much until it is expanded. */
 const PREVIEW_LENGTH = 320;
+const ELLIPSIS: DiffSpan = { type: 'omitted', text: ' …' };
 
 interface FieldContents {
   /** The contents of the field's rows. */
@@ -51,7 +52,9 @@ function createFieldContents({ label, before, after, isProse }: FieldChange): Fi
         spans={chunk}
       />
     )),
-    preview: isLong ? <DiffChunk isLastChunk label={label} spans={previewSpans} /> : null,
+    preview: isLong ? (
+      <DiffChunk isLastChunk label={label} spans={[...previewSpans, ELLIPSIS]} />
+    ) : null,
   };
 }
 

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type TextStyle, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { copyText } from '@/components/copy-text';
 import { IconButton } from '@/components/ui/icon-button';
@@ -32,9 +32,6 @@ const SPAN_COLORS: Record<JsonSpanType, ColorName> = {
   literal: 'syntaxKeyword',
 };
 
-/** The fonts would draw markup such as `-->` as one arrow. */
-export const LITERAL_GLYPHS: TextStyle = { fontVariant: ['no-contextual', 'no-common-ligatures'] };
-
 /** Deeper levels would leave no room for the text. */
 const MAX_INDENT_DEPTH = 6;
 
@@ -62,7 +59,7 @@ function JsonLineText({ depth, spans }: JsonLine): ReactNode {
   return (
     <Text style={[styles.line, { marginLeft }]} variant="code">
       {spans.map(({ type, text }, index) => (
-        <Text color={SPAN_COLORS[type]} key={index} style={LITERAL_GLYPHS} variant="code">
+        <Text color={SPAN_COLORS[type]} key={index} variant="code">
           {text}
         </Text>
       ))}
@@ -113,5 +110,5 @@ const styles = StyleSheet.create({
   block: { paddingHorizontal: 14 },
   firstBlock: { paddingTop: spacing.md },
   lastBlock: { paddingBottom: spacing.md },
-  line: { ...LITERAL_GLYPHS, textAlign: 'left', writingDirection: 'ltr' },
+  line: { textAlign: 'left', writingDirection: 'ltr' },
 });

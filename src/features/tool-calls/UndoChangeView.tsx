@@ -30,8 +30,7 @@ export function UndoChangeView({
     <View style={styles.container}>
       <Touchable
         aria-busy={isUndoing}
-        isDisabled={isUndoing}
-        onPress={onPress}
+        onPress={isUndoing ? undefined : onPress}
         style={styles.target}
       >
         <View style={styles.pill}>
