@@ -79,8 +79,8 @@ function checkIosPrivacy(): void {
   checkEqual('iOS permissions', permissions, [
     'Camera',
     'LocalNetwork',
-    'PhotoLibrary',
     'PhotoLibraryAdd',
+    'PhotoLibrary',
   ]);
   checkEqual(
     'iOS permission texts are the app’s own',
