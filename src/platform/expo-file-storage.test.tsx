@@ -38,6 +38,12 @@ test('readPrefix stops at the end of a short file', async () => {
   expect([...(await files.readPrefix(uri, 4))]).toEqual([97, 98]);
 });
 
+test('writeCacheFile escapes the brackets that Android rejects in a URI', async () => {
+  const uri = await files.writeCacheFile('[Draft] Bread.md', '# Chat');
+
+  expect(uri).toBe(`${Paths.cache.uri}%5BDraft%5D%20Bread.md`);
+});
+
 test('clearCache deletes cached files and keeps stored ones', async () => {
   await storeFile('attachments/kept.jpg', 'photo');
   await files.writeCacheFile('export.md', '# Chat');

@@ -49,7 +49,8 @@ export const expoFileStorage: FileStorage = {
   },
 
   async writeCacheFile(fileName, text) {
-    const file = new File(Paths.cache, fileName);
+    // `Paths.join` leaves these characters unescaped, and Android's `URI.create` throws on them.
+    const file = new File(Paths.join(Paths.cache, fileName).replace(/[[\]|]/g, encodeURIComponent));
     file.create({ overwrite: true });
     file.write(text);
     return file.uri;
