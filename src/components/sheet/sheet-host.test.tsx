@@ -34,13 +34,24 @@ test('confirmAction resolves with false when the sheet is dismissed', async () =
 
 test('a second sheet waits for the first', () => {
   void showSheet(() => <Text>First</Text>);
-  void showSheet(() => <Text>Second</Text>);
+  void showSheet(() => <Text>Second</Text>, new AbortController().signal);
   render(<SheetHost />);
   expect(screen.queryByText('Second')).toBeNull();
 
   dismissSheet();
 
   expect(screen.getByText('Second')).toBeOnTheScreen();
+});
+
+test('a double tap opens its sheet once', () => {
+  jest.spyOn(Date, 'now').mockReturnValueOnce(1000).mockReturnValueOnce(1200);
+  void confirmAction(CONFIRMATION);
+  void confirmAction(CONFIRMATION);
+  render(<SheetHost />);
+
+  dismissSheet();
+
+  expect(screen.queryByTestId('bottom-sheet')).toBeNull();
 });
 
 test('an aborted sheet leaves the queue without being shown', () => {

@@ -5,6 +5,7 @@ export interface SheetEntry {
   id: number;
   content: ReactNode;
   isClosing: boolean;
+  requestedAtMs: number;
   onDismissed: () => void;
 }
 
@@ -33,7 +34,15 @@ export function pauseSheetsDuring<Result>(present: () => Promise<Result>): Promi
   return present().finally(resumeSheets);
 }
 
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
 let nextSheetId = 0;
+
+function isDoubleTap(): boolean {
+  const lastEntry = useSheetQueue.getState().entries.at(-1);
+  if (!lastEntry || lastEntry.isClosing) return false;
+  return Date.now() - lastEntry.requestedAtMs < DOUBLE_TAP_INTERVAL_MS;
+}
 
 /** Called once the sheet has left the screen. */
 export function removeSheet(id: number): void {
@@ -53,11 +62,13 @@ function closeSheet(id: number): void {
 /**
  * Shows `renderContent`'s element in the app's bottom sheet. Resolves after the sheet has left the
  * screen, with the value given to `close`, or undefined when it was dismissed or `signal` aborted.
+ * A sheet without a `signal` answers a tap, and the second tap of a double tap counts as dismissed.
  */
 export function showSheet<Result = void>(
   renderContent: (close: (result: Result) => void) => ReactNode,
   signal?: AbortSignal,
 ): Promise<Result | undefined> {
+  if (!signal && isDoubleTap()) return Promise.resolve(undefined);
   const id = nextSheetId++;
   let result: Result | undefined;
   const content = renderContent((value) => {
@@ -67,7 +78,8 @@ export function showSheet<Result = void>(
   signal?.addEventListener('abort', () => closeSheet(id));
 
   return new Promise((resolve) => {
-    const entry = { id, content, isClosing: false, onDismissed: () => resolve(result) };
+    const onDismissed = (): void => resolve(result);
+    const entry = { id, content, isClosing: false, requestedAtMs: Date.now(), onDismissed };
     useSheetQueue.setState(({ entries }) => ({ entries: [...entries, entry] }));
   });
 }

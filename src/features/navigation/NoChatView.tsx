@@ -19,7 +19,7 @@ export function NoChatView({ onNewChat }: { onNewChat: () => void }): ReactNode 
             What’s next?
           </Text>
           <Text color="textSecondary" isCentered>
-            Choose a chat from the list, or start a new one.
+            Your chats open here.
           </Text>
         </View>
         <Button icon={SquarePen} label="Start a chat" onPress={onNewChat} />

@@ -29,8 +29,8 @@ export function RootLayout(): ReactNode {
   const conversationId = CHAT_PATH_PATTERN.exec(pathname)?.[1];
   const hasInsetCard = isTabletLayout && !FULL_SCREEN_PATHS.includes(pathname);
   // Only a chat has the button that brings a collapsed sidebar back.
-  const hasSidebar = hasInsetCard && !(isSidebarCollapsed && conversationId);
-  const sidebar = hasSidebar && (
+  const isSidebarHidden = isSidebarCollapsed && conversationId !== undefined;
+  const sidebar = hasInsetCard && (
     <>
       <ConversationListScreen isSidebar selectedConversationId={conversationId} />
       <TabBar isSidebar pathname={pathname} />
@@ -39,7 +39,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <>
-      <SplitView hasInsetCard={hasInsetCard} sidebar={sidebar}>
+      <SplitView hasInsetCard={hasInsetCard} isSidebarHidden={isSidebarHidden} sidebar={sidebar}>
         <Stack
           screenOptions={{ headerShown: false, animation: isTabletLayout ? 'none' : 'default' }}
         >
