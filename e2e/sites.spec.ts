@@ -69,6 +69,18 @@ test('a site is not shown as connected before it answers', async ({ page, sites 
   await expect(page.getByRole('radio')).toContainText('Checking…');
 });
 
+test('an unreachable site can be checked again', async ({ page, sites }) => {
+  await connectSite(page, sites.socket.code);
+  sites.socket.faults.isUnreachable = true;
+  await page.goto('/sites');
+  await expect(page.getByRole('radio')).toContainText('Site unreachable');
+  sites.socket.faults.isUnreachable = false;
+
+  await chooseSiteOption(page, 'Try again');
+
+  await expect(page.getByRole('radio')).toContainText('Connected');
+});
+
 test('tapping the active site shows its options', async ({ page, sites }) => {
   await connectSite(page, sites.socket.code);
   await page.goto('/sites');

@@ -13,11 +13,11 @@ interface ReadErrorStateProps {
 export function ReadErrorState({ title, onRetry }: ReadErrorStateProps): ReactNode {
   return (
     <EmptyState
-      description="Quoin couldn’t read this device’s storage. Nothing was deleted. If it happens again, close Quoin and reopen it."
+      description="Quoin couldn’t read this device’s storage. Nothing was deleted. Try again, or close and reopen the app."
       icon={CircleAlert}
       title={title}
     >
-      <Button label="Try again" onPress={onRetry} variant="secondary" />
+      <Button label="Try again" onPress={onRetry} />
     </EmptyState>
   );
 }

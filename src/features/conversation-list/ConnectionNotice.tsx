@@ -23,7 +23,7 @@ export function ConnectionNotice({ problem, onScan }: ConnectionNoticeProps): Re
   if (problem === 'offline') {
     return (
       <View style={styles.margins}>
-        <OfflineNotice description="You can still read chats and use on-device models." />
+        <OfflineNotice description="Only on-device models can answer." />
       </View>
     );
   }

@@ -89,3 +89,14 @@ test('offline, downloads are disabled with the reason', async () => {
   expect(await findButton(`Download ${NAME}`)).toBeDisabled();
   expect(screen.getByText('You’re offline')).toBeVisible();
 });
+
+test('offline, the reason also shows beside Start a chat', async () => {
+  const services = createServices();
+  await renderApp('/models', services);
+  await pressButton(`Download ${NAME}`);
+  await findButton('Start a chat');
+
+  act(() => services.network.setState({ isOnline: false }));
+
+  expect(screen.getByText('You’re offline')).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { LoadingState } from '@/components/ui/loading-state';
+import { OfflineNotice } from '@/components/ui/offline-notice';
 import { ReadErrorState } from '@/components/ui/read-error-state';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { LargeTitle } from '@/components/ui/screen-header';
@@ -49,6 +50,7 @@ function ModelSections({ content, actions }: ModelSectionsProps): ReactNode {
 
   return (
     <>
+      {!device.isOnline && <OfflineNotice description="Downloading a model needs a connection." />}
       {nextStep && <NextStepCard actions={actions} step={nextStep} />}
       {(storedModels.length > 0 || importingFileName !== null) && (
         <Section title="On this device">

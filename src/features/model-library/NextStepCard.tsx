@@ -11,7 +11,6 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { OfflineNotice } from '@/components/ui/offline-notice';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/theme/tokens';
 
@@ -95,10 +94,6 @@ export function NextStepCard({ step, actions }: NextStepCardProps): ReactNode {
             variant="secondary"
           />
         </StepLayout>
-      );
-    case 'goOnline':
-      return (
-        <OfflineNotice description="Connect to download a model. After that, it works without a connection." />
       );
   }
 }

@@ -17,7 +17,6 @@ export interface LibraryStatus {
 export type NextStep =
   | { type: 'startChat'; model: LocalModel }
   | { type: 'chooseSource' }
-  | { type: 'goOnline' }
   | { type: 'download'; model: LocalModel };
 
 export function selectNextStep(status: LibraryStatus): NextStep | null {
@@ -25,8 +24,7 @@ export function selectNextStep(status: LibraryStatus): NextStep | null {
   const readyModel = models.find(({ state }) => state === 'ready');
   if (readyModel && !hasConversations) return { type: 'startChat', model: readyModel };
   if (!downloadAddress) return readyModel ? null : { type: 'chooseSource' };
-  if (!device.isOnline) return { type: 'goOnline' };
-  if (models.some(({ state }) => state !== 'notDownloaded')) return null;
+  if (!device.isOnline || models.some(({ state }) => state !== 'notDownloaded')) return null;
 
   const model = models.find(
     (candidate) =>

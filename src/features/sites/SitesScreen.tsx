@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -48,9 +49,13 @@ export function SitesScreen(): ReactNode {
     if (!isActive) {
       items.unshift({ title: 'Set as active', icon: Check, onSelect: () => activateSite(site) });
     }
+    if (status.failureDetail) {
+      const syncSite = (): Promise<void> => runtime.sites.syncSite(site.id);
+      items.unshift({ title: 'Try again', icon: RefreshCw, onSelect: syncSite });
+    }
     showMenu({
       title: site.label,
-      subtitle: status.detail ?? formatSiteAddress(site.baseUrl),
+      subtitle: status.failureDetail ?? formatSiteAddress(site.baseUrl),
       items,
     });
   }

@@ -4,8 +4,8 @@ import type { Site } from '@/domain/site';
 export interface SiteStatus {
   label: string;
   color: 'success' | 'warning' | 'textSecondary';
-  /** The cause and next step, when the site could not be reached. */
-  detail?: string;
+  /** The cause and next step, when the latest sync failed. */
+  failureDetail?: string;
 }
 
 interface SiteConnectivity {
@@ -20,5 +20,5 @@ export function getSiteStatus(site: Site, connectivity: SiteConnectivity): SiteS
   if (!isOnline) return { label: 'Offline', color: 'textSecondary' };
   if (isSyncing) return { label: 'Checking…', color: 'textSecondary' };
   if (!syncFailure) return { label: 'Connected', color: 'success' };
-  return { label: syncFailure.title, color: 'warning', detail: syncFailure.detail };
+  return { label: syncFailure.title, color: 'warning', failureDetail: syncFailure.detail };
 }
