@@ -74,11 +74,16 @@ export async function pickModel(page: Page, modelName: string): Promise<void> {
   await expect(getModelButton(page)).toContainText(modelName);
 }
 
-/** Edits the last question, and resolves once the new version is in the list. */
-export async function editLastQuestion(page: Page, text: string): Promise<void> {
+export async function startEditingLastQuestion(page: Page): Promise<void> {
   await getButton(getQuestions(page).last(), 'Edit').click();
   await expect(page.getByText('Editing message')).toBeVisible();
+}
+
+/** Edits the last question, and resolves once the new version is in the list. */
+export async function editLastQuestion(page: Page, text: string): Promise<void> {
+  await startEditingLastQuestion(page);
   await getComposer(page).fill(text);
   await getButton(page, 'Send').click();
+  await expect(page.getByText('Editing message')).toBeHidden();
   await expect(getQuestions(page).last()).toContainText(text);
 }

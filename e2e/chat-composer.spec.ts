@@ -1,6 +1,5 @@
 import {
   askQuestion,
-  editLastQuestion,
   getButton,
   getComposer,
   getModelButton,
@@ -57,29 +56,6 @@ test('a sent message leaves no draft', async ({ page }) => {
   expect(await executeSql(page, 'SELECT text FROM drafts')).toEqual([]);
 });
 
-test('the draft returns after an edit', async ({ page }) => {
-  await askQuestion(page, QUESTION);
-  await getComposer(page).fill(DRAFT);
-
-  await editLastQuestion(page, 'Name the spring menu');
-
-  await expect(getComposer(page)).toHaveValue(DRAFT);
-});
-
-test('leaving with a changed edit asks first', async ({ page }) => {
-  await askQuestion(page, QUESTION);
-  await getButton(page, 'Edit').click();
-  await getComposer(page).fill('A careful rewrite');
-
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Keep editing').click();
-  await expect(getComposer(page)).toHaveValue('A careful rewrite');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Discard').click();
-
-  await expect(page).toHaveURL('/');
-});
-
 test('the field stops growing at six lines', async ({ page }) => {
   const measureHeight = async (lineCount: number): Promise<number> => {
     await getComposer(page).fill(Array(lineCount).fill('Line').join('\n'));
@@ -131,6 +107,15 @@ test('Copy puts a reply’s Markdown on the clipboard', async ({ page, sites }) 
 
 test('“Get more models” opens the model library', async ({ page }) => {
   await getModelButton(page).click();
+
+  await getButton(page, 'Get more models').click();
+
+  await expect(page).toHaveURL('/models');
+});
+
+test('“Get more models” also works in Settings', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByRole('button', { name: /^Default model/ }).click();
 
   await getButton(page, 'Get more models').click();
 

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Conversation, ConversationSettings } from '@/domain/conversation';
 import { createBranchTitle } from '@/domain/conversation-title';
@@ -9,7 +9,7 @@ import type { Scope } from '@/domain/scope';
 import { copyPath } from './copy-path';
 import type { Database, Session } from './database';
 import { selectMessage } from './messages';
-import { conversations, drafts, folders } from './schema';
+import { conversations, drafts, folders, messages } from './schema';
 
 export interface StoredConversation extends Conversation {
   /** Set on a branch: the conversation that its chain of branches started from. */
@@ -106,7 +106,11 @@ export function branchConversation(
 
 async function deleteMatchingConversations(session: Session, condition: SQL): Promise<void> {
   const ids = session.select({ id: conversations.id }).from(conversations).where(condition);
-  await session.delete(drafts).where(inArray(drafts.key, ids));
+  const messageIds = session
+    .select({ id: messages.id })
+    .from(messages)
+    .where(inArray(messages.conversationId, ids));
+  await session.delete(drafts).where(or(inArray(drafts.key, ids), inArray(drafts.key, messageIds)));
   // The cascade would delete these one statement each, and FTS5 rewrites its tombstones after every
   // statement, which is quadratic.
   await session.run(sql`
@@ -115,7 +119,7 @@ async function deleteMatchingConversations(session: Session, condition: SQL): Pr
   await session.delete(conversations).where(condition);
 }
 
-/** Deletes a conversation with its messages and its draft. */
+/** Deletes a conversation with its messages and its drafts. */
 export function deleteConversationRows(database: Database, id: string): Promise<void> {
   return database.write(['conversations', 'messages', 'drafts'], (session) =>
     deleteMatchingConversations(session, eq(conversations.id, id)),

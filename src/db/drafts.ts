@@ -3,7 +3,7 @@ import { and, eq, ne, notExists, notInArray } from 'drizzle-orm';
 import { DEVICE_SCOPE } from '@/domain/scope';
 
 import type { Database } from './database';
-import { conversations, draftAttachments, drafts, sites } from './schema';
+import { conversations, draftAttachments, drafts, messages, sites } from './schema';
 
 /** `key` is the conversation id, or the scope for a new chat. Returns '' when there is no draft. */
 export async function readDraftText(database: Database, key: string): Promise<string> {
@@ -39,6 +39,7 @@ export async function deleteOrphanedDrafts(database: Database): Promise<void> {
           ne(drafts.key, DEVICE_SCOPE),
           notInArray(drafts.key, session.select({ id: sites.id }).from(sites)),
           notInArray(drafts.key, session.select({ id: conversations.id }).from(conversations)),
+          notInArray(drafts.key, session.select({ id: messages.id }).from(messages)),
         ),
       ),
   );

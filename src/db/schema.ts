@@ -183,7 +183,7 @@ export const messageAttachments = sqliteTable(
 );
 
 export const drafts = sqliteTable('drafts', {
-  /** The conversation id, or the scope for the draft of a new chat. */
+  /** The conversation id, the scope for a new chat, or the id of a question being edited. */
   key: text().primaryKey(),
   text: text().notNull(),
 });

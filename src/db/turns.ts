@@ -162,19 +162,20 @@ async function requireAnswerableMessage(
   return { message, conversation: { ...conversation, modelRef, modelName } };
 }
 
-/** Adds a turn whose question is a sibling of the question `messageId`. */
+/** Adds a turn whose question is a sibling of the question `messageId`, and deletes its draft. */
 export function storeEditedTurn(
   database: Database,
   edit: Question & { messageId: string; model?: ModelChoice },
   createId: () => string,
 ): Promise<Turn> {
-  return database.write(['conversations', 'messages'], async (session) => {
+  return database.write(['conversations', 'messages', 'drafts'], async (session) => {
     const { message, conversation } = await requireAnswerableMessage(
       session,
       edit.messageId,
       edit.model,
     );
     if (message.role !== 'user') throw new Error(`Message ${message.id} is not a question`);
+    await session.delete(drafts).where(eq(drafts.key, message.id));
     const fields = { ...edit, parentId: message.parentId, isImageRequest: message.isImageRequest };
     return insertQuestionAndReply(session, conversation, fields, createId);
   });

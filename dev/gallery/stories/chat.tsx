@@ -120,10 +120,15 @@ export const stories: Stories = {
     messages: TURN,
     composer: (
       <EditComposer
-        message={TURN[0]!}
+        editDraft={{
+          questionId: '0',
+          text: QUESTION,
+          originalText: QUESTION,
+          isImageRequest: false,
+          isLocalOnly: false,
+        }}
         onCancel={doNothing}
-        onChange={doNothing}
-        onSubmit={async () => doNothing()}
+        onSubmit={async () => false}
       />
     ),
   }),

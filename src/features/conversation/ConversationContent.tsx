@@ -8,6 +8,7 @@ import type { Conversation } from '@/domain/conversation';
 import type { BranchMessage } from '@/domain/message';
 import type { Scope } from '@/domain/scope';
 import { type ChatModel, isOnDevice } from '@/features/model-picker/chat-model';
+import { openModelLibrary } from '@/features/model-picker/open-model-library';
 import { ChatLeadingButton } from '@/features/navigation/ChatLeadingButton';
 import { useGoBack } from '@/features/navigation/use-go-back';
 import { useToolApproval } from '@/features/tool-approval/use-tool-approval';
@@ -53,7 +54,7 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
   const isReplying = useStore(liveReplies, (replies) => replies[conversationId] !== undefined);
   const chat = useChatSettings(props);
   const branch = useVisibleBranch(conversationId, props.initialRange);
-  const edit = useMessageEdit();
+  const { editDraft, startEdit, cancelEdit } = useMessageEdit(conversationId);
   const showMenu = useConversationMenu(conversation, chat, useGoBack());
   useToolApproval(conversationId, scope);
   useReplyAnnouncement(conversationId);
@@ -85,8 +86,8 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
 
   const { handleAction, submitEdit } = useMessageActions({
     chat,
-    edit,
     offlineModel,
+    startEdit,
     showSibling,
     onReplyStarted: showLatest,
   });
@@ -104,7 +105,7 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
       return (
         <NewChatView
           model={chat.model}
-          onGetModels={() => router.dismissTo('/models')}
+          onGetModels={openModelLibrary}
           siteLabel={site?.label ?? null}
           suggestions={
             chat.toolsUnavailableReason === null && (
@@ -137,15 +138,13 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
     );
   };
 
-  const editedMessage = edit.message;
-  const composer = editedMessage ? (
+  const composer = editDraft ? (
     <EditComposer
-      key={editedMessage.id}
-      message={editedMessage}
-      onCancel={() => void edit.cancel()}
-      onChange={edit.setHasChanges}
+      editDraft={editDraft}
+      key={editDraft.questionId}
+      onCancel={() => void cancelEdit().catch(showFailure)}
       onStop={isReplying ? stopReply : undefined}
-      onSubmit={(input) => submitEdit(editedMessage, input)}
+      onSubmit={(input) => submitEdit(editDraft, input)}
     />
   ) : (
     <DraftComposer

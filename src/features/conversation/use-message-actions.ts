@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { copyText } from '@/components/copy-text';
 import { showFailure, showToast } from '@/components/ui/toast';
 import { branchConversation } from '@/db/conversations';
+import type { EditDraft } from '@/db/edit-drafts';
 import type { BranchMessage } from '@/domain/message';
 import { type ChatModel, toModelChoice } from '@/features/model-picker/chat-model';
 import { pickModel } from '@/features/model-picker/pick-model';
@@ -16,12 +17,11 @@ import { useRuntime } from '@/runtime/runtime-context';
 import type { MessageAction, MessageActionHandler } from './messages/message-action';
 import { listRequiredCapabilities } from './model-requirements';
 import type { ChatSettings } from './use-chat-settings';
-import type { MessageEdit } from './use-message-edit';
 
 interface MessageActionsInput {
   chat: ChatSettings;
-  edit: MessageEdit;
   offlineModel: ChatModel | undefined;
+  startEdit: (question: BranchMessage) => Promise<void>;
   showSibling: (message: BranchMessage, direction: -1 | 1) => Promise<void>;
   onReplyStarted: () => void;
 }
@@ -29,11 +29,12 @@ interface MessageActionsInput {
 interface MessageActions {
   /** Keeps its identity, so that finished messages do not re-render. */
   handleAction: MessageActionHandler;
-  submitEdit: (message: BranchMessage, input: QuestionInput) => Promise<void>;
+  /** Resolves with false when the user dismisses the model picker. */
+  submitEdit: (editDraft: EditDraft, input: QuestionInput) => Promise<boolean>;
 }
 
 export function useMessageActions(input: MessageActionsInput): MessageActions {
-  const { chat, edit, offlineModel, showSibling, onReplyStarted } = input;
+  const { chat, offlineModel, startEdit, showSibling, onReplyStarted } = input;
   const { database, generation, services } = useRuntime();
   const { openChat } = useChatNavigation();
 
@@ -44,20 +45,20 @@ export function useMessageActions(input: MessageActionsInput): MessageActions {
     onReplyStarted();
   };
 
-  const submitEdit: MessageActions['submitEdit'] = async (question, questionInput) => {
+  const submitEdit: MessageActions['submitEdit'] = async (editDraft, questionInput) => {
     const hasPhotos = questionInput.attachmentIds.length > 0;
-    const model = await chat.requireModel(listRequiredCapabilities({ ...question, hasPhotos }));
-    if (!model) return;
+    const model = await chat.requireModel(listRequiredCapabilities({ ...editDraft, hasPhotos }));
+    if (!model) return false;
     playHaptic('impact');
-    await generation.editMessage(question.id, questionInput, model);
+    await generation.editMessage(editDraft.questionId, questionInput, model);
     Keyboard.dismiss();
-    edit.finish();
     onReplyStarted();
+    return true;
   };
 
   const handlers: Record<MessageAction, (message: BranchMessage) => void | Promise<void>> = {
     copy: (message) => copyText(message.text),
-    edit: edit.start,
+    edit: startEdit,
     rescanSite: () => router.push('/scan'),
     showPreviousSibling: (message) => showSibling(message, -1),
     showNextSibling: (message) => showSibling(message, 1),
@@ -79,7 +80,6 @@ export function useMessageActions(input: MessageActionsInput): MessageActions {
     },
 
     async branch(message) {
-      if (!(await edit.cancel())) return;
       playHaptic('impact');
       openChat(await branchConversation(database, message.id, services.createId));
       showToast('Branched into a new chat');

@@ -130,7 +130,7 @@ export function ModelPickerView(props: ModelPickerViewProps): ReactNode {
           <Touchable onPress={props.onGetMoreModels} style={styles.link}>
             <Icon color="accent" icon={Download} size={18} />
             <Text color="accent" variant="rowStrong">
-              Get more models
+              {models.length === 0 ? 'Get a model' : 'Get more models'}
             </Text>
           </Touchable>
         )}

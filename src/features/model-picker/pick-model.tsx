@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { showSheet } from '@/components/sheet/sheet-queue';
@@ -10,6 +9,7 @@ import { useIsOnline } from '@/runtime/site-hooks';
 
 import { toModelChoice } from './chat-model';
 import { type ModelPickerOptions, ModelPickerView } from './ModelPickerView';
+import { openModelLibrary } from './open-model-library';
 import { useChatModels } from './use-chat-models';
 
 type PickerResult = ModelChoice | 'getMoreModels';
@@ -46,6 +46,6 @@ export async function pickModel(options: PickModelOptions): Promise<ModelChoice 
     <ModelPickerSheet {...options} onClose={close} />
   ));
   if (result !== 'getMoreModels') return result;
-  router.dismissTo('/models');
+  openModelLibrary();
   return undefined;
 }

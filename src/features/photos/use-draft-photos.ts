@@ -16,10 +16,10 @@ import { useRuntime } from '@/runtime/runtime-context';
 
 import { attachPhotos, PHOTO_LIMIT_FAILURE } from './attach-photos';
 
-const NO_PHOTOS: Attachment[] = [];
-
 interface DraftPhotos {
   photos: Attachment[];
+  /** `photos` has not been read yet. */
+  isLoading: boolean;
   isImporting: boolean;
   addPhotos: () => void;
   removePhoto: (attachmentId: string) => void;
@@ -34,9 +34,11 @@ async function offerSettings({ title, detail }: Failure): Promise<void> {
 export function useDraftPhotos(draftKey: string): DraftPhotos {
   const runtime = useRuntime();
   const { database, services } = runtime;
-  const { data: photos = NO_PHOTOS } = useQuery({
+  const { data: photos = [], isLoading } = useQuery({
     queryKey: createQueryKey(['drafts'], 'draftAttachments', draftKey),
     queryFn: () => listDraftAttachments(database, draftKey),
+    // A cached list could be sent in place of the stored one.
+    gcTime: 0,
   });
   const importing = useMutation({
     mutationFn: (uris: string[]) => attachPhotos(runtime, draftKey, uris),
@@ -72,5 +74,5 @@ export function useDraftPhotos(draftKey: string): DraftPhotos {
       .catch(showFailure);
   }
 
-  return { photos, isImporting: importing.isPending, addPhotos, removePhoto };
+  return { photos, isLoading, isImporting: importing.isPending, addPhotos, removePhoto };
 }

@@ -1,37 +1,49 @@
-import { useMutation } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { showFailure } from '@/components/ui/toast';
-import type { BranchMessage } from '@/domain/message';
+import { type EditDraft, updateEditDraftText } from '@/db/edit-drafts';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
+import { useDraftPhotos } from '@/features/photos/use-draft-photos';
 import type { QuestionInput } from '@/generation/generation-manager';
 import { createStylesHook } from '@/theme/theme';
 import { spacing } from '@/theme/tokens';
 
 import { ComposerView } from './ComposerView';
+import { useDraft } from './use-draft';
 
 interface EditComposerProps {
-  message: BranchMessage;
-  /** Reports whether the text differs from the message's. */
-  onChange: (hasChanges: boolean) => void;
-  onSubmit: (input: QuestionInput) => Promise<void>;
+  editDraft: EditDraft;
+  /** Resolves with false when nothing was stored. */
+  onSubmit: (input: QuestionInput) => Promise<boolean>;
   onCancel: () => void;
   /** Set while a reply is being written. */
   onStop?: () => void;
 }
 
-/** Takes the composer's position while a question is edited. The draft stays stored. */
-export function EditComposer({ message, ...props }: EditComposerProps): ReactNode {
+/** Replaces `DraftComposer` while a question is edited. */
+export function EditComposer({ editDraft, ...props }: EditComposerProps): ReactNode {
   const styles = useStyles();
-  const [text, setText] = useState(message.text);
-  const [photos, setPhotos] = useState(message.attachments);
-  const submission = useMutation({ mutationFn: props.onSubmit, onError: showFailure });
+  const draft = useDraft(editDraft.questionId, {
+    initialText: editDraft.text,
+    saveText: updateEditDraftText,
+  });
+  const { photos, isLoading, isImporting, addPhotos, removePhoto } = useDraftPhotos(
+    editDraft.questionId,
+  );
+
+  const storeEdit = (text: string): Promise<boolean> =>
+    props.onSubmit({ text, attachmentIds: photos.map(({ id }) => id) });
+
+  const cancelEdit = (): void => {
+    draft.flush();
+    props.onCancel();
+  };
 
   const header = (
     <>
@@ -44,15 +56,12 @@ export function EditComposer({ message, ...props }: EditComposerProps): ReactNod
           color="textSecondary"
           icon={X}
           iconSize={18}
+          isDisabled={isImporting}
           label="Cancel editing"
-          onPress={props.onCancel}
+          onPress={cancelEdit}
         />
       </View>
-      <PhotoStrip
-        isImporting={false}
-        onRemove={(id) => setPhotos(photos.filter((photo) => photo.id !== id))}
-        photos={photos}
-      />
+      <PhotoStrip isImporting={isImporting} onRemove={removePhoto} photos={photos} />
     </>
   );
 
@@ -60,16 +69,14 @@ export function EditComposer({ message, ...props }: EditComposerProps): ReactNod
     <ComposerView
       autoFocus
       header={header}
-      isBusy={submission.isPending}
-      onChangeText={(newText) => {
-        setText(newText);
-        props.onChange(newText !== message.text);
-      }}
-      onSend={() => submission.mutate({ text, attachmentIds: photos.map(({ id }) => id) })}
+      isBusy={isLoading || isImporting || draft.isSending}
+      onAddPhotos={addPhotos}
+      onChangeText={draft.setText}
+      onSend={() => void draft.send(storeEdit).catch(showFailure)}
       onStop={props.onStop}
       photoCount={photos.length}
       placeholder="Edit your message"
-      text={text}
+      text={draft.text}
     />
   );
 }

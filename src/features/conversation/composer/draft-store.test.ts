@@ -97,3 +97,12 @@ test('a double tap sends once', async () => {
 
   expect(onSend).toHaveBeenCalledTimes(1);
 });
+
+test('text is saved while typing continues', async () => {
+  for (const text of ['a', 'ab', 'abc', 'abcd', 'abcde']) {
+    getDraft().setText(text);
+    await jest.advanceTimersByTimeAsync(200);
+  }
+
+  expect(await readDraftText(database, KEY)).toMatch(/^abc/);
+});

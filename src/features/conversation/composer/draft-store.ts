@@ -3,7 +3,13 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '@/db/database';
 import { readDraftText, saveDraftText } from '@/db/drafts';
 
+/** Counted from the first unsaved keystroke, so continuous typing is saved too. */
 const SAVE_DELAY_MS = 400;
+
+export interface DraftOptions {
+  initialText?: string;
+  saveText?: typeof saveDraftText;
+}
 
 export interface DraftState {
   text: string;
@@ -23,13 +29,14 @@ export interface DraftState {
 export function createDraftStore(
   database: Database,
   onSaveError: (error: unknown) => void,
+  { initialText = '', saveText = saveDraftText }: DraftOptions = {},
 ): StoreApi<DraftState> {
   let draftKey: string | null = null;
   let hasUnsavedText = false;
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<DraftState>((set, get) => ({
-    text: '',
+    text: initialText,
     isSending: false,
 
     async open(key) {
@@ -41,15 +48,15 @@ export function createDraftStore(
     setText(text) {
       set({ text });
       hasUnsavedText = true;
-      clearTimeout(saveTimer);
-      saveTimer = setTimeout(get().flush, SAVE_DELAY_MS);
+      saveTimer ??= setTimeout(get().flush, SAVE_DELAY_MS);
     },
 
     flush() {
       clearTimeout(saveTimer);
+      saveTimer = undefined;
       if (!hasUnsavedText || get().isSending || draftKey === null) return;
       hasUnsavedText = false;
-      saveDraftText(database, draftKey, get().text).catch((error: unknown) => {
+      saveText(database, draftKey, get().text).catch((error: unknown) => {
         hasUnsavedText = true;
         onSaveError(error);
       });

@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { showFailure } from '@/components/ui/toast';
 import { useRuntime } from '@/runtime/runtime-context';
 
-import { createDraftStore, type DraftState } from './draft-store';
+import { createDraftStore, type DraftOptions, type DraftState } from './draft-store';
 
-/** The composer's text. It is saved when typing pauses, on unmount and in the background. */
-export function useDraft(draftKey: string): DraftState {
+/** The composer's text. It is saved during typing, on unmount and in the background. */
+export function useDraft(draftKey: string, options?: DraftOptions): DraftState {
   const { database } = useRuntime();
-  const [store] = useState(() => createDraftStore(database, showFailure));
+  const [store] = useState(() => createDraftStore(database, showFailure, options));
 
   useEffect(() => {
     store.getState().open(draftKey).catch(showFailure);
