@@ -5,19 +5,25 @@ import {
   getButton,
   getReplies,
   selectPickerModel,
+  sendMessage,
   startNewChat,
+  waitForReply,
 } from './chat-actions';
 import { connectSite, expect, PROTOCOLS, test } from './fixtures';
 
 const IMAGE_WIDTH = 768;
 
 /** The default model cannot create images, so the chip offers those that can. */
-async function generateImage(page: Page, code: string) {
+async function openImageChat(page: Page, code: string) {
   await connectSite(page, code);
   await startNewChat(page);
   await page.getByRole('switch', { name: 'Image' }).click();
   await selectPickerModel(page, 'GPT-5');
   await expect(page.getByRole('switch', { name: 'Image' })).toBeChecked();
+}
+
+async function generateImage(page: Page, code: string) {
+  await openImageChat(page, code);
   await askQuestion(page, 'The bay at dusk');
 }
 
@@ -33,6 +39,22 @@ for (const protocol of PROTOCOLS) {
     await page.reload();
 
     await expect(getGeneratedImage(page)).toHaveJSProperty('naturalWidth', IMAGE_WIDTH);
+  });
+
+  test(`Stop ends an image request to the ${protocol} site`, async ({ page, sites }) => {
+    const { model } = sites[protocol];
+    await openImageChat(page, sites[protocol].code);
+    model.queueReply({ type: 'pause' }, { type: 'image' });
+    await sendMessage(page, 'The bay at dusk');
+    await expect(page.getByRole('progressbar', { name: 'Creating image' })).toBeVisible();
+    await expect.poll(() => model.prompts).toHaveLength(1);
+
+    await getButton(page, 'Stop').click();
+
+    const reply = await waitForReply(page);
+    await expect(reply).toContainText('Stopped');
+    await expect(reply.getByRole('progressbar')).toBeHidden();
+    await expect(getGeneratedImage(page)).toBeHidden();
   });
 }
 

@@ -7,6 +7,7 @@ import {
   getQuestions,
   getReplies,
   pickModel,
+  selectPickerModel,
   startNewChat,
   waitForReply,
 } from './chat-actions';
@@ -139,4 +140,17 @@ test('an unreadable file gets a message', async ({ page, sites }) => {
   await chooseFiles(page, [{ ...PHOTO_FILE, buffer: Buffer.from('not an image') }]);
 
   await expect(page.getByText('Couldn’t read a photo')).toBeVisible();
+});
+
+test('a model without vision is replaced before a photo is sent', async ({ page, sites }) => {
+  await openSiteChat(page, sites.socket.code);
+  await attachPhoto(page);
+  await pickModel(page, 'o1 mini');
+
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('o1 mini can’t read photos.')).toBeVisible();
+  await selectPickerModel(page, 'GPT-5');
+
+  await expect(await waitForReply(page)).toContainText('GPT-5');
+  expect(sites.socket.model.prompts).toMatchObject([{ photoCount: 1 }]);
 });

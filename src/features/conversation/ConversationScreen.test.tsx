@@ -42,6 +42,14 @@ async function askQuestion(question: string, reply: string): Promise<void> {
   await waitUntilIdle();
 }
 
+/** Delays every read and write until the returned function is called. */
+function blockDatabase(): () => void {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  void runtime.database.read(() => released);
+  return release;
+}
+
 beforeEach(async () => {
   sites = await startFakeSites();
   const services = createTestServices();
@@ -160,4 +168,17 @@ test('the draft is saved when the app enters the background', async () => {
   });
 
   expect(storedText).toBe('Half a thought');
+});
+
+test('a changed setting applies before its write ends', async () => {
+  await askQuestion('A question', 'A reply.');
+  const releaseDatabase = blockDatabase();
+  fireEvent.press(screen.getByRole('switch', { name: 'Site tools' }));
+  await screen.findByRole('switch', { name: 'Site tools', checked: true });
+
+  const asking = askQuestion('Another question', 'Another reply.');
+  releaseDatabase();
+  await asking;
+
+  expect(sites.socket.model.prompts.at(-1)?.toolNames).not.toEqual([]);
 });

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { selectBranchOfMessage } from '@/db/branch';
-import { findConversation } from '@/db/conversations';
 import { useChatModels } from '@/features/model-picker/use-chat-models';
 import { ChatLeadingButton } from '@/features/navigation/ChatLeadingButton';
 import { createQueryKey } from '@/runtime/query-client';
@@ -15,6 +14,7 @@ import { ConversationContent } from './ConversationContent';
 import { ConversationPlaceholder } from './ConversationPlaceholder';
 import { ConversationView } from './ConversationView';
 import type { NewChatParams } from './use-chat-settings';
+import { useConversation } from './use-conversation';
 
 interface ConversationScreenProps extends NewChatParams {
   /** An id without a row opens a new chat in the active scope. */
@@ -28,11 +28,7 @@ export function ConversationScreen(props: ConversationScreenProps): ReactNode {
   const { database } = useRuntime();
   const activeScope = useActiveScope();
 
-  const conversation = useQuery({
-    queryKey: createQueryKey(['conversations'], 'conversation', conversationId),
-    queryFn: () => findConversation(database, conversationId),
-    gcTime: 0,
-  });
+  const conversation = useConversation(conversationId);
   // It has no topic, so the branch is selected once and the user can then switch away from it.
   const messageRange = useQuery({
     queryKey: createQueryKey([], 'messageRange', messageId),

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/sheet/confirm-sheet';
-import { updateConversationSettings } from '@/db/conversations';
 import type { Conversation, ConversationSettings } from '@/domain/conversation';
 import type { Scope } from '@/domain/scope';
 import { getToolsUnavailableReason } from '@/domain/tools/tool-availability';
@@ -20,6 +19,7 @@ import { useRuntime } from '@/runtime/runtime-context';
 import { useCatalog, useIsOnline } from '@/runtime/site-hooks';
 
 import { explainRequirement, selectInitialModel } from './model-requirements';
+import { updateSettingsOptimistically } from './use-conversation';
 
 export interface NewChatParams {
   folderId?: string;
@@ -53,9 +53,12 @@ export interface ChatSettings {
 /** A stored chat's settings live in its row, and a new chat's in memory until the first send. */
 export function useChatSettings(input: ChatSettingsInput): ChatSettings {
   const { conversation, scope, models, localModelId } = input;
-  const { database, preferences } = useRuntime();
+  const runtime = useRuntime();
   const catalog = useCatalog(scope).data;
-  const defaultModelRef = useStore(preferences.defaultModels, (modelRefs) => modelRefs[scope]);
+  const defaultModelRef = useStore(
+    runtime.preferences.defaultModels,
+    (modelRefs) => modelRefs[scope],
+  );
   // Fixed on opening: a change of connection must not redirect text that is already being typed.
   const [isOnline] = useState(useIsOnline());
   const [newChatChanges, setNewChatChanges] = useState<Partial<ConversationSettings>>({});
@@ -79,7 +82,7 @@ export function useChatSettings(input: ChatSettingsInput): ChatSettings {
   });
 
   const update: ChatSettings['update'] = async (changes) => {
-    if (conversation) await updateConversationSettings(database, conversation.id, changes);
+    if (conversation) await updateSettingsOptimistically(runtime, conversation.id, changes);
     else setNewChatChanges((previousChanges) => ({ ...previousChanges, ...changes }));
   };
 

@@ -1,16 +1,17 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useErrorAnnouncement } from '@/components/ui/use-error-announcement';
+import { useInputColors } from '@/components/ui/use-input-colors';
 import { findQuestionFailure } from '@/domain/question';
-import { createStylesHook, useTheme } from '@/theme/theme';
+import { createStylesHook } from '@/theme/theme';
 import { radii, sizes, spacing, typography } from '@/theme/tokens';
 
 import { EdgeFade } from '../EdgeFade';
-import { StopButton } from './StopButton';
+import { SendOrStopButton } from './SendOrStopButton';
 
 const MAX_LINE_COUNT = 6;
 const LINE_HEIGHT = typography.label.lineHeight;
@@ -30,34 +31,33 @@ interface ComposerViewProps {
   inputRef?: Ref<TextInput>;
   onChangeText: (text: string) => void;
   onSend: () => void;
-  onAddPhotos?: () => void;
+  onAddPhotos: () => void;
   /** While set, Stop replaces Send. */
   onStop?: () => void;
 }
 
-export function ComposerView({ inputRef, ...props }: ComposerViewProps): ReactNode {
-  const { colors, scheme } = useTheme();
+export function ComposerView({ inputRef, isBusy = false, ...props }: ComposerViewProps): ReactNode {
+  const inputColors = useInputColors();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const maxHeight =
     MAX_LINE_COUNT * LINE_HEIGHT * fontScale + INPUT_PADDING_TOP + INPUT_PADDING_BOTTOM;
   const failure = findQuestionFailure(props.text, props.photoCount);
   // An empty composer disables Send, and needs no explanation.
-  const visibleFailure = props.text.trim() === '' ? null : failure;
+  const visibleFailure = props.text.trim() === '' && props.photoCount === 0 ? null : failure;
+  useErrorAnnouncement(visibleFailure?.title);
 
   return (
     <View style={[styles.composer, visibleFailure && styles.invalid]}>
       {props.header}
       <TextInput
+        {...inputColors}
         aria-label="Message"
         autoFocus={props.autoFocus}
-        keyboardAppearance={scheme}
         multiline
         onChangeText={props.onChangeText}
         placeholder={props.placeholder}
-        placeholderTextColor={colors.textSecondary}
         ref={inputRef}
-        selectionColor={colors.accent}
         style={[styles.input, { maxHeight }]}
         value={props.text}
       />
@@ -67,9 +67,7 @@ export function ComposerView({ inputRef, ...props }: ComposerViewProps): ReactNo
         </Text>
       )}
       <View style={styles.toolbar}>
-        {props.onAddPhotos && (
-          <IconButton icon={Plus} iconSize={22} label="Add photos" onPress={props.onAddPhotos} />
-        )}
+        <IconButton icon={Plus} iconSize={22} label="Add photos" onPress={props.onAddPhotos} />
         <View style={styles.chipArea}>
           <ScrollView
             contentContainerStyle={styles.chips}
@@ -81,18 +79,11 @@ export function ComposerView({ inputRef, ...props }: ComposerViewProps): ReactNo
           </ScrollView>
           <EdgeFade color="backgroundElevated" edge="right" style={styles.chipFade} />
         </View>
-        {props.onStop ? (
-          <StopButton onPress={props.onStop} />
-        ) : (
-          <IconButton
-            color="textOnAccent"
-            fill="accent"
-            icon={ArrowUp}
-            isDisabled={failure !== null || props.isBusy}
-            label="Send"
-            onPress={props.onSend}
-          />
-        )}
+        <SendOrStopButton
+          isSendDisabled={failure !== null || isBusy}
+          onSend={props.onSend}
+          onStop={props.onStop}
+        />
       </View>
     </View>
   );

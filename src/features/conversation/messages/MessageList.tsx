@@ -88,6 +88,7 @@ export function MessageList({ ref, ...props }: MessageListProps): ReactNode {
           maintainVisibleContentPosition={KEEP_VISIBLE_POSITION}
           offset={bottomInset}
           ref={scrollRef}
+          scrollsChildToFocus={false}
           testID="message-list"
         >
           {renderedMessages.map((message) => (
