@@ -1,6 +1,10 @@
 import { listDraftAttachments } from '@/db/draft-attachments';
 import type { AppServices } from '@/runtime/app-services';
-import { createNodeFileStorage, writeTemporaryFile } from '@dev/testing/node-file-storage';
+import {
+  createNodeFileStorage,
+  readFileAtUri,
+  writeTemporaryFile,
+} from '@dev/testing/node-file-storage';
 import { openTestDatabase } from '@dev/testing/node-sql-driver';
 import { createTestServices } from '@dev/testing/test-services';
 
@@ -27,6 +31,15 @@ test('a photo is copied into the app’s storage under a relative path', async (
   const [photo] = await draft.listPhotos();
   expect(photo?.localPath).toBe(`attachments/${photo?.id}.png`);
   expect(await draft.services.files.getSize(photo!.localPath)).toBe(PNG_BYTES.length);
+});
+
+test('the picker’s copy is deleted', async () => {
+  const draft = await setUpDraft();
+  const uri = await writeTemporaryFile(PNG_BYTES);
+
+  await draft.attach([uri]);
+
+  await expect(readFileAtUri(uri)).rejects.toThrow('ENOENT');
 });
 
 test('a small HEIC file is re-encoded as JPEG', async () => {

@@ -1,6 +1,7 @@
 import { addDraftAttachment, listDraftAttachments } from '@/db/draft-attachments';
-import { type Attachment, type ImageMimeType, MAX_ATTACHMENT_COUNT } from '@/domain/attachment';
+import { type ImageMimeType, MAX_ATTACHMENT_COUNT } from '@/domain/attachment';
 import { type Failure, FailureError } from '@/domain/failure';
+import { storeAttachment } from '@/generation/attachment-files';
 import type { EncodedImage } from '@/platform/photo-services';
 import type { Runtime } from '@/runtime/create-runtime';
 
@@ -45,26 +46,12 @@ async function encodePhoto(
 }
 
 async function attachPhoto(runtime: PhotoRuntime, draftKey: string, uri: string): Promise<void> {
-  const { files, createId } = runtime.services;
-  const { uri: encodedUri, mime, width, height } = await encodePhoto(runtime, uri);
-  const id = createId();
-  const localPath = `attachments/${id}.${mime === 'image/png' ? 'png' : 'jpg'}`;
-  const photo: Attachment = {
-    id,
-    localPath,
-    mime,
-    width,
-    height,
-    uploadedUrl: null,
-    uploadId: null,
-  };
-  try {
-    await files.importFile(encodedUri, localPath);
-    await addDraftAttachment(runtime.database, draftKey, photo);
-  } catch (cause) {
-    await files.deletePath(localPath);
+  const image = await encodePhoto(runtime, uri);
+  await storeAttachment(runtime.services, image, (photo) =>
+    addDraftAttachment(runtime.database, draftKey, photo),
+  ).catch((cause: unknown) => {
     throw new FailureError(PHOTO_STORAGE_FAILURE, { cause });
-  }
+  });
 }
 
 /** Adds every photo that is readable and fits, then rejects with the first failure, if any. */
@@ -74,10 +61,15 @@ export async function attachPhotos(
   uris: string[],
 ): Promise<void> {
   const errors: unknown[] = [];
-  for (const uri of uris) {
-    const photos = await listDraftAttachments(runtime.database, draftKey);
-    if (photos.length >= MAX_ATTACHMENT_COUNT) throw new FailureError(PHOTO_LIMIT_FAILURE);
-    await attachPhoto(runtime, draftKey, uri).catch((error: unknown) => errors.push(error));
+  try {
+    for (const uri of uris) {
+      const photos = await listDraftAttachments(runtime.database, draftKey);
+      if (photos.length >= MAX_ATTACHMENT_COUNT) throw new FailureError(PHOTO_LIMIT_FAILURE);
+      await attachPhoto(runtime, draftKey, uri).catch((error: unknown) => errors.push(error));
+    }
+  } finally {
+    // The picker's copies still hold their location metadata.
+    await Promise.all(uris.map((uri) => runtime.services.files.deleteTemporaryFile(uri)));
   }
   if (errors.length > 0) throw errors[0];
 }
