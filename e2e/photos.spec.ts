@@ -4,6 +4,7 @@ import {
   askQuestion,
   editLastQuestion,
   getButton,
+  getComposer,
   getQuestions,
   getReplies,
   pickModel,
@@ -153,4 +154,26 @@ test('a model without vision is replaced before a photo is sent', async ({ page,
 
   await expect(await waitForReply(page)).toContainText('GPT-5');
   expect(sites.socket.model.prompts).toMatchObject([{ photoCount: 1 }]);
+});
+
+test('a photo removed just before Send is not sent', async ({ page, sites }) => {
+  await openSiteChat(page, sites.socket.code);
+  await attachPhoto(page);
+  await getComposer(page).fill('What is this?');
+
+  await getButton(page, 'Remove photo 1').click();
+  await getButton(page, 'Send').click();
+
+  await waitForReply(page);
+  expect(sites.socket.model.prompts).toMatchObject([{ photoCount: 0 }]);
+});
+
+test('long text does not clip the thumbnails on a small phone', async ({ page, sites }) => {
+  await page.setViewportSize({ width: 360, height: 568 });
+  await openSiteChat(page, sites.socket.code);
+  await attachPhoto(page);
+
+  await getComposer(page).fill('Line\n'.repeat(9));
+
+  await expect(getButton(page, 'Attached photo 1')).toBeInViewport({ ratio: 1 });
 });

@@ -80,7 +80,7 @@ export function ConversationContent(props: ConversationContentProps): ReactNode 
   };
 
   const selectSuggestion = (prompt: string): void => {
-    chat.update({ toolsEnabled: true }).catch(showFailure);
+    chat.update({ toolsEnabled: true });
     composerRef.current?.insertPrompt(prompt);
   };
 

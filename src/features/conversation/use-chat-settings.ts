@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/sheet/confirm-sheet';
+import { showFailure } from '@/components/ui/toast';
 import type { Conversation, ConversationSettings } from '@/domain/conversation';
 import type { Scope } from '@/domain/scope';
 import { getToolsUnavailableReason } from '@/domain/tools/tool-availability';
@@ -42,7 +43,8 @@ export interface ChatSettings {
   options: Omit<ConversationSettings, keyof ModelChoice>;
   areToolsOn: boolean;
   toolsUnavailableReason: string | null;
-  update: (changes: Partial<ConversationSettings>) => Promise<void>;
+  /** Takes effect at once, and shows a failed write. */
+  update: (changes: Partial<ConversationSettings>) => void;
   /** Opens the picker, and switches the chat to the chosen model. */
   chooseModel: (capabilities?: ModelCapability[]) => Promise<ModelChoice | undefined>;
   /** The chat's model if it has `capabilities`, and otherwise the result of `chooseModel`. */
@@ -81,8 +83,9 @@ export function useChatSettings(input: ChatSettingsInput): ChatSettings {
     tools: catalog?.tools ?? [],
   });
 
-  const update: ChatSettings['update'] = async (changes) => {
-    if (conversation) await updateSettingsOptimistically(runtime, conversation.id, changes);
+  const update: ChatSettings['update'] = (changes) => {
+    if (conversation)
+      updateSettingsOptimistically(runtime, conversation.id, changes).catch(showFailure);
     else setNewChatChanges((previousChanges) => ({ ...previousChanges, ...changes }));
   };
 
@@ -93,7 +96,7 @@ export function useChatSettings(input: ChatSettingsInput): ChatSettings {
       requiredCapabilities: capabilities,
       subtitle: explainRequirement(model, capabilities),
     });
-    if (choice) await update(choice);
+    if (choice) update(choice);
     return choice;
   };
 
@@ -125,7 +128,7 @@ export function useChatSettings(input: ChatSettingsInput): ChatSettings {
           : { confirmLabel: 'OK', cancelLabel: null }),
       });
       if (isConfirmed && canSwitchModel && (await chooseModel(['tools']))) {
-        await update({ toolsEnabled: true });
+        update({ toolsEnabled: true });
       }
     },
   };

@@ -29,6 +29,7 @@ export function PhotoStrip({ photos, isImporting = false, onRemove }: PhotoStrip
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
+      style={styles.frame}
     >
       {photos.map((photo, index) => (
         <View key={photo.id} style={styles.slot}>
@@ -63,6 +64,7 @@ export function PhotoStrip({ photos, isImporting = false, onRemove }: PhotoStrip
 }
 
 const useStyles = createStylesHook((colors) => ({
+  frame: { flexGrow: 0, flexShrink: 0 },
   strip: { paddingStart: spacing.md },
   slot: { paddingEnd: BUTTON_OVERHANG, paddingTop: BUTTON_OVERHANG },
   thumbnail: {

@@ -18,8 +18,8 @@ import { attachPhotos, PHOTO_LIMIT_FAILURE } from './attach-photos';
 
 interface DraftPhotos {
   photos: Attachment[];
-  /** `photos` has not been read yet. */
-  isLoading: boolean;
+  /** `photos` does not match the stored draft yet, and must not be sent. */
+  isUpdating: boolean;
   isImporting: boolean;
   addPhotos: () => void;
   removePhoto: (attachmentId: string) => void;
@@ -34,7 +34,11 @@ async function offerSettings({ title, detail }: Failure): Promise<void> {
 export function useDraftPhotos(draftKey: string): DraftPhotos {
   const runtime = useRuntime();
   const { database, services } = runtime;
-  const { data: photos = [], isLoading } = useQuery({
+  const {
+    data: photos = [],
+    isLoading,
+    refetch,
+  } = useQuery({
     queryKey: createQueryKey(['drafts'], 'draftAttachments', draftKey),
     queryFn: () => listDraftAttachments(database, draftKey),
     // A cached list could be sent in place of the stored one.
@@ -43,6 +47,17 @@ export function useDraftPhotos(draftKey: string): DraftPhotos {
   const importing = useMutation({
     mutationFn: (uris: string[]) => attachPhotos(runtime, draftKey, uris),
     onError: showFailure,
+    onSettled: () => refetch(),
+    // Imports run one at a time, so that each counts the photos of the one before.
+    scope: { id: draftKey },
+  });
+  const removal = useMutation({
+    async mutationFn(attachmentId: string) {
+      await removeDraftAttachment(database, draftKey, attachmentId);
+      await deleteUnreferencedAttachments(database, services.files);
+    },
+    onError: showFailure,
+    onSettled: () => refetch(),
   });
   const remainingCount = MAX_ATTACHMENT_COUNT - photos.length;
 
@@ -68,11 +83,11 @@ export function useDraftPhotos(draftKey: string): DraftPhotos {
     });
   }
 
-  function removePhoto(attachmentId: string): void {
-    removeDraftAttachment(database, draftKey, attachmentId)
-      .then(() => deleteUnreferencedAttachments(database, services.files))
-      .catch(showFailure);
-  }
-
-  return { photos, isLoading, isImporting: importing.isPending, addPhotos, removePhoto };
+  return {
+    photos,
+    isUpdating: isLoading || importing.isPending || removal.isPending,
+    isImporting: importing.isPending,
+    addPhotos,
+    removePhoto: removal.mutate,
+  };
 }

@@ -38,7 +38,7 @@ export function DraftComposer({ ref, ...props }: DraftComposerProps): ReactNode 
   const { generation } = useRuntime();
   const inputRef = useRef<TextInput>(null);
   const draft = useDraft(draftKey);
-  const { photos, isLoading, isImporting, addPhotos, removePhoto } = useDraftPhotos(draftKey);
+  const { photos, isUpdating, isImporting, addPhotos, removePhoto } = useDraftPhotos(draftKey);
   const [isImageModeRequested, setIsImageModeRequested] = useState(false);
   const isImageMode = isImageModeRequested && !!model?.capabilities.includes('imageGeneration');
 
@@ -88,7 +88,7 @@ export function DraftComposer({ ref, ...props }: DraftComposerProps): ReactNode 
       />
       {model?.modelRef.kind === 'server' && (
         <ExtensionChips
-          onChange={(extensionIds) => void chat.update({ extensionIds }).catch(showFailure)}
+          onChange={(extensionIds) => chat.update({ extensionIds })}
           scope={scope}
           selectedIds={options.extensionIds}
         />
@@ -101,7 +101,7 @@ export function DraftComposer({ ref, ...props }: DraftComposerProps): ReactNode 
       chips={chips}
       header={<PhotoStrip isImporting={isImporting} onRemove={removePhoto} photos={photos} />}
       inputRef={inputRef}
-      isBusy={isLoading || isImporting || draft.isSending}
+      isBusy={isUpdating || draft.isSending}
       onAddPhotos={() => void attachPhotos().catch(showFailure)}
       onChangeText={draft.setText}
       onSend={() => void draft.send(storeMessage).catch(showFailure)}

@@ -33,7 +33,7 @@ export function EditComposer({ editDraft, ...props }: EditComposerProps): ReactN
     initialText: editDraft.text,
     saveText: updateEditDraftText,
   });
-  const { photos, isLoading, isImporting, addPhotos, removePhoto } = useDraftPhotos(
+  const { photos, isUpdating, isImporting, addPhotos, removePhoto } = useDraftPhotos(
     editDraft.questionId,
   );
 
@@ -69,7 +69,7 @@ export function EditComposer({ editDraft, ...props }: EditComposerProps): ReactN
     <ComposerView
       autoFocus
       header={header}
-      isBusy={isLoading || isImporting || draft.isSending}
+      isBusy={isUpdating || draft.isSending}
       onAddPhotos={addPhotos}
       onChangeText={draft.setText}
       onSend={() => void draft.send(storeEdit).catch(showFailure)}
