@@ -70,7 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  selectedRow: { backgroundColor: colors.backgroundControl },
+  selectedRow: { backgroundColor: colors.backgroundElevated },
   line: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   title: { flexShrink: 1, marginEnd: 'auto' },
   date: { flexShrink: 0 },
