@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,7 +14,7 @@ import { useGoBack } from '@/features/navigation/use-go-back';
 import { playHaptic } from '@/platform/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 
-import { confirmSiteRemoval, promptSiteRename } from './site-actions';
+import { confirmSiteRemoval, promptSiteRename, removeSiteAndReport } from './site-actions';
 import { type SiteEntry, SitesView } from './SitesView';
 import { useSiteEntries } from './use-site-entries';
 
@@ -22,12 +23,17 @@ export function SitesScreen(): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const entries = useSiteEntries();
+  const removal = useMutation({ mutationFn: (site: Site) => removeSiteAndReport(runtime, site) });
 
   const openScanner = (): void => router.navigate('/scan');
 
   function activateSite(site: Site): void {
     playHaptic('selection');
     runtime.sites.setActiveScope(site.id).catch(showFailure);
+  }
+
+  async function confirmAndRemoveSite(site: Site): Promise<void> {
+    if (await confirmSiteRemoval(runtime, site)) await removal.mutateAsync(site);
   }
 
   function showOptions({ site, status, isActive }: SiteEntry): void {
@@ -43,7 +49,7 @@ export function SitesScreen(): ReactNode {
         title: 'Remove',
         icon: Trash2,
         color: 'danger',
-        onSelect: () => confirmSiteRemoval(runtime, site),
+        onSelect: () => confirmAndRemoveSite(site),
       },
     ];
     if (!isActive) {
@@ -67,6 +73,7 @@ export function SitesScreen(): ReactNode {
       onBack={goBack}
       onSelect={(entry) => (entry.isActive ? showOptions(entry) : activateSite(entry.site))}
       onShowOptions={showOptions}
+      removingSiteId={removal.isPending ? removal.variables.id : undefined}
     />
   );
 }

@@ -24,6 +24,8 @@ import { radii, spacing } from '@/theme/tokens';
 
 import type { SiteStatus } from './site-status';
 
+const REMOVING_STATUS: SiteStatus = { label: 'Removing…', color: 'textSecondary' };
+
 export interface SiteEntry {
   site: Site;
   status: SiteStatus;
@@ -33,6 +35,7 @@ export interface SiteEntry {
 interface SitesViewProps {
   /** Undefined while loading. */
   entries: SiteEntry[] | undefined;
+  removingSiteId?: string;
   onSelect: (entry: SiteEntry) => void;
   onShowOptions: (entry: SiteEntry) => void;
   onAdd: () => void;
@@ -41,11 +44,14 @@ interface SitesViewProps {
 
 function SiteRow({ entry, ...props }: SitesViewProps & { entry: SiteEntry }): ReactNode {
   const { colors } = useTheme();
-  const { site, status, isActive } = entry;
+  const { site, isActive } = entry;
+  const isRemoving = site.id === props.removingSiteId;
+  const status = isRemoving ? REMOVING_STATUS : entry.status;
   return (
     <View style={styles.row}>
       <Touchable
         aria-checked={isActive}
+        isDisabled={isRemoving}
         onPress={() => props.onSelect(entry)}
         role="radio"
         style={styles.summary}
@@ -73,6 +79,7 @@ function SiteRow({ entry, ...props }: SitesViewProps & { entry: SiteEntry }): Re
       <IconButton
         color="textSecondary"
         icon={Ellipsis}
+        isDisabled={isRemoving}
         label={`Options for ${site.label}`}
         onPress={() => props.onShowOptions(entry)}
       />

@@ -28,16 +28,17 @@ function describeLoss(chatCount: number): string {
   return `This deletes ${formatChatCount(chatCount)}, including any photos, and the site’s sign-in from this device. It can’t be undone.`;
 }
 
-export async function confirmSiteRemoval(runtime: Runtime, site: Site): Promise<void> {
+export async function confirmSiteRemoval(runtime: Runtime, site: Site): Promise<boolean> {
   const chatCount = await countConversations(runtime.database, site.id);
-  const isConfirmed = await confirmAction({
+  return confirmAction({
     title: `Remove ${site.label}?`,
     description: `${describeLoss(chatCount)} Your posts and pages stay as they are.`,
     confirmLabel: 'Remove site',
     isDestructive: true,
   });
-  if (!isConfirmed) return;
+}
 
+export async function removeSiteAndReport(runtime: Runtime, site: Site): Promise<void> {
   const { isRevoked } = await removeSite(runtime, site);
   if (isRevoked) return showToast('Site removed');
   await confirmAction({
