@@ -123,6 +123,18 @@ test('an edit to a published post is labelled public and shown as a word diff', 
   expect(screen.getByLabelText(/^Content: .*Removed: seven\. Added: nine\./)).toBeOnTheScreen();
 });
 
+test('a tool that is missing from the catalog is labelled as destructive', async () => {
+  await requestApproval('shop_sync', {});
+
+  expect(screen.getByText('May delete or overwrite')).toBeOnTheScreen();
+});
+
+test('a call without a usable post id does not claim that the post is missing', async () => {
+  await requestApproval('wp_update_post', { ID: [DRAFT_ID], post_title: 'Soup' });
+
+  expect(screen.getByText(/can’t tell which post/)).toBeOnTheScreen();
+});
+
 test('an unreadable post is reported, and the arguments still show', async () => {
   site.faults.failsPostReads = true;
 

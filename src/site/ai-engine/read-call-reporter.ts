@@ -7,7 +7,7 @@ import type { SiteTool, ToolInvocation, ToolOutcome } from '@/domain/tool-call';
 import { callReadOnlyTool } from './mcp';
 import { toolArgumentsSchema } from './php-json';
 import type { RestApi } from './rest-api';
-import { createFailedOutcome } from './run-approved-call';
+import { createFailedOutcome, createUnavailableOutcome } from './run-approved-call';
 
 /** A `tool_result` frame holds the first 100 bytes of a longer result, then this suffix. */
 const PREVIEW_SUFFIX = '...';
@@ -56,7 +56,7 @@ export function createReadCallReporter(
     args?: JsonObject,
   ): Promise<ToolOutcome> {
     const tool = tools.find((candidate) => candidate.name === name);
-    if (tool?.unavailableReason) return createFailedOutcome(tool.unavailableReason);
+    if (tool?.unavailableReason) return createUnavailableOutcome(tool.unavailableReason);
     if (preview.startsWith(ERROR_PREFIX)) {
       return createFailedOutcome(preview.slice(ERROR_PREFIX.length));
     }

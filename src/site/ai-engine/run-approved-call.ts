@@ -57,6 +57,10 @@ export function createFailedOutcome(reason: string): ToolOutcome {
   return { status: 'failed', result: reason, isPartial: false, undoRef: null };
 }
 
+export function createUnavailableOutcome(unavailableReason: string): ToolOutcome {
+  return createFailedOutcome(`Not run. ${unavailableReason}`);
+}
+
 /** `isHeld`: the site ran nothing and waits for its own confirmation. */
 async function sendCall(
   api: RestApi,

@@ -47,7 +47,7 @@ describe('unavailable tools', () => {
 
     expect(site.content.settings.link_report).toBeUndefined();
     expect(reply.outcomes).toMatchObject([
-      { status: 'failed', result: expect.stringContaining('without your approval') },
+      { status: 'failed', result: expect.stringMatching(/^Not run.* without your approval/) },
     ]);
   });
 

@@ -12,7 +12,7 @@ import { handleLiveFrame } from './frame-handler';
 import { createReadCallReporter } from './read-call-reporter';
 import { createReplyText } from './reply-text';
 import type { RestApi } from './rest-api';
-import { createFailedOutcome, runApprovedCall } from './run-approved-call';
+import { createUnavailableOutcome, runApprovedCall } from './run-approved-call';
 import { EMPTY_TOOL_POLICY, type ToolPolicy } from './tool-policy';
 
 /** In code points. */
@@ -104,7 +104,7 @@ async function settleCall(
     ({ name }) => name === request.tool,
   )?.unavailableReason;
   if (unavailableReason) {
-    const outcome = createFailedOutcome(unavailableReason);
+    const outcome = createUnavailableOutcome(unavailableReason);
     listener.onEvent({ type: 'toolStarted', request });
     listener.onEvent({ type: 'toolResult', callId, outcome });
     return outcome;
