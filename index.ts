@@ -16,7 +16,7 @@ import { expoQrScanner } from '@/platform/expo-qr-scanner';
 import { expoSecureStore } from '@/platform/expo-secure-store';
 import { expoShareSheet } from '@/platform/expo-share-sheet';
 import { openExpoSqlDriver } from '@/platform/expo-sql-driver';
-import { fetchUncached } from '@/platform/uncached-fetch';
+import { disableHttpCache } from '@/platform/http-cache';
 import type { AppServices } from '@/runtime/app-services';
 
 const services: AppServices = {
@@ -25,7 +25,7 @@ const services: AppServices = {
   keyValueStore: AsyncStorage,
   files: expoFileStorage,
   fileTransfer: expoFileTransfer,
-  fetch: fetchUncached,
+  fetch: disableHttpCache(fetch),
   createId: randomUUID,
   network: createExpoNetworkStatus(),
   qrScanner: expoQrScanner,

@@ -42,7 +42,7 @@ function PresentedSheet({ entry }: { entry: SheetEntry }): ReactNode {
         testID="sheet-content"
       >
         {content}
-        {!isClosing && <ToastBanner top={spacing.sm} />}
+        {!isClosing && <ToastBanner top={0} />}
       </View>
     </BottomSheet>
   );

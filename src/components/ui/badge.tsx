@@ -9,7 +9,7 @@ import { radii, spacing } from '@/theme/tokens';
 import { Icon } from './icon';
 import { Text } from './text';
 
-export type BadgeColor = 'accent' | 'success' | 'warning' | 'danger' | 'textPrimary';
+type BadgeColor = 'accent' | 'success' | 'warning' | 'danger' | 'textPrimary';
 
 interface BadgeProps {
   label: string;

@@ -1,7 +1,8 @@
-import { fetchUncached } from './uncached-fetch';
+import { disableHttpCache } from './http-cache';
 
 test('a request keeps its options and headers, and opts out of the HTTP cache', async () => {
-  const nativeFetch = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response());
+  const nativeFetch = jest.fn(async (_input: unknown, _init?: RequestInit) => new Response());
+  const fetchUncached = disableHttpCache(nativeFetch);
 
   await fetchUncached('https://example.com', { redirect: 'manual', headers: { Accept: '*/*' } });
 
