@@ -1,3 +1,5 @@
+import { toASCII } from 'punycode.js';
+
 import { FailureError } from './failure';
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/;
@@ -36,7 +38,8 @@ export function parseWebAddress(text: string): URL {
       detail: 'Enter an address such as example.com.',
     });
   }
-  url.hostname = url.hostname.toLowerCase();
+  // Expo's URL keeps a Unicode host name, and the native response reports its ASCII form.
+  url.hostname = toASCII(url.hostname.toLowerCase().normalize('NFC'));
   if (!isSecureUrl(url)) {
     throw new FailureError({
       kind: 'invalidInput',

@@ -15,11 +15,13 @@ import { FONT_FILES } from '@/theme/font-files';
 
 import { AppearanceProvider } from './AppearanceProvider';
 import { DatabaseErrorView } from './ErrorViews';
+import { useKeepAwake } from './use-keep-awake';
 import { useLaunch } from './use-launch';
 
 function RuntimeProvider(props: { runtime: Runtime; children: ReactNode }): ReactNode {
   const { runtime, children } = props;
   const preferences = useStore(runtime.preferences.appearance);
+  useKeepAwake(runtime.generation.liveReplies);
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>

@@ -25,6 +25,7 @@ const ROWS: ProjectRow[] = [
   ['llama.rn and llama.cpp', 'MIT', 'mybigday/llama.rn', /^llama\.rn$/],
   ['Lucide', 'ISC', 'lucide-icons/lucide', /^lucide-/],
   ['markdown-it', 'MIT', 'markdown-it/markdown-it', /^markdown-it$/],
+  ['Punycode.js', 'MIT', 'mathiasbynens/punycode.js', /^punycode\.js$/],
   ['React', 'MIT', 'facebook/react', /^react(-dom)?$/],
   ['React Native', 'MIT', 'react/react-native', /^react-native$/],
   ['React Native for Web', 'MIT', 'necolas/react-native-web', /^react-native-web$/],
