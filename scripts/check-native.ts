@@ -190,6 +190,18 @@ function checkAndroidPrivacy(): void {
   );
 }
 
+function checkAndroidRequests(): void {
+  const sourceDirectory = 'android/app/src/main/java/app/quoin';
+  checkFilesExist('Android has the one-shot HTTP client', sourceDirectory, [
+    'network/OneShotClientFactory.kt',
+  ]);
+  checkContains(
+    'Android registers the one-shot HTTP client',
+    readProjectFile(`${sourceDirectory}/mobile/MainApplication.kt`),
+    'setOkHttpClientFactory(app.quoin.network.OneShotClientFactory())',
+  );
+}
+
 function checkPackages(): void {
   const lockfile = readFileSync('package-lock.json', 'utf8');
   const reportingPackages = findAll(lockfile, /"node_modules\/([^"]+)": \{/g).filter((name) =>
@@ -209,6 +221,7 @@ try {
   checkIosPrivacy();
   checkAndroidIdentity();
   checkAndroidPrivacy();
+  checkAndroidRequests();
   checkPackages();
 } finally {
   rmSync(projectDirectory, { recursive: true });
