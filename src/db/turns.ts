@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { ConversationSettings } from '@/domain/conversation';
+import type { ConversationSettings, ModelChoice } from '@/domain/conversation';
 import { createConversationTitle } from '@/domain/conversation-title';
 import { FailureError } from '@/domain/failure';
 import type { Message } from '@/domain/message';
@@ -34,8 +34,6 @@ interface NewQuestion extends Question {
   settings: ConversationSettings;
   isImageRequest: boolean;
 }
-
-type ModelChoice = Pick<ConversationSettings, 'modelRef' | 'modelName'>;
 
 type MessageFields = Pick<
   Message,

@@ -11,6 +11,8 @@ export interface ConversationSettings {
   extensionIds: string[];
 }
 
+export type ModelChoice = Pick<ConversationSettings, 'modelRef' | 'modelName'>;
+
 export interface Conversation extends ConversationSettings {
   id: string;
   scope: Scope;

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand';
 
-import type { ConversationSettings } from '@/domain/conversation';
+import type { ConversationSettings, ModelChoice } from '@/domain/conversation';
 import type { Message } from '@/domain/message';
 import type { Scope } from '@/domain/scope';
 
@@ -39,8 +39,6 @@ export interface SendInput extends QuestionInput {
   settings: ConversationSettings;
   isImageRequest: boolean;
 }
-
-export type ModelChoice = Pick<ConversationSettings, 'modelRef' | 'modelName'>;
 
 /**
  * Runs replies outside React, one per conversation. A method that starts a reply resolves once the

@@ -1,10 +1,10 @@
 import { saveSite, type StoredCatalog } from '@/db/site-catalog';
 import type { Upload } from '@/domain/attachment';
+import type { ModelChoice } from '@/domain/conversation';
 import { FailureError } from '@/domain/failure';
 import type { BranchMessage } from '@/domain/message';
 import type { ReplyListener } from '@/domain/reply';
 import type { Site } from '@/domain/site';
-import type { ModelChoice } from '@/generation/generation-manager';
 import type { LocalReplyRequest } from '@/inference/local-reply';
 import type { AppServices } from '@/runtime/app-services';
 import type {

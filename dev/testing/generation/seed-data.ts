@@ -4,9 +4,9 @@ import type { Database } from '@/db/database';
 import { saveReplyEnd } from '@/db/messages';
 import { insertToolCall, type NewToolCall } from '@/db/tool-call-decisions';
 import { storeEditedTurn, storeNewTurn, storeRegeneratedTurn, type Turn } from '@/db/turns';
-import type { ConversationSettings } from '@/domain/conversation';
+import type { ConversationSettings, ModelChoice } from '@/domain/conversation';
 import type { BranchMessage } from '@/domain/message';
-import type { ModelChoice, SendInput } from '@/generation/generation-manager';
+import type { SendInput } from '@/generation/generation-manager';
 
 export const SITE_ID = 'site';
 export const CHAT_ID = 'chat';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { confirmAction } from '@/components/sheet/confirm-sheet';
 import { showFailure } from '@/components/ui/toast';
-import type { Conversation, ConversationSettings } from '@/domain/conversation';
+import type { Conversation, ConversationSettings, ModelChoice } from '@/domain/conversation';
 import type { Scope } from '@/domain/scope';
 import { getToolsUnavailableReason } from '@/domain/tools/tool-availability';
 import {
@@ -14,7 +14,6 @@ import {
   toModelChoice,
 } from '@/features/model-picker/chat-model';
 import { pickModel } from '@/features/model-picker/pick-model';
-import type { ModelChoice } from '@/generation/generation-manager';
 import { playHaptic } from '@/platform/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 import { useCatalog, useIsOnline } from '@/runtime/site-hooks';

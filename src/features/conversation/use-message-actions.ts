@@ -6,11 +6,12 @@ import { copyText } from '@/components/copy-text';
 import { showFailure, showToast } from '@/components/ui/toast';
 import { branchConversation } from '@/db/conversations';
 import type { EditDraft } from '@/db/edit-drafts';
+import type { ModelChoice } from '@/domain/conversation';
 import type { BranchMessage } from '@/domain/message';
 import { type ChatModel, toModelChoice } from '@/features/model-picker/chat-model';
 import { pickModel } from '@/features/model-picker/pick-model';
 import { useChatNavigation } from '@/features/navigation/use-chat-navigation';
-import type { ModelChoice, QuestionInput } from '@/generation/generation-manager';
+import type { QuestionInput } from '@/generation/generation-manager';
 import { playHaptic } from '@/platform/haptics';
 import { useRuntime } from '@/runtime/runtime-context';
 

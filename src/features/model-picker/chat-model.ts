@@ -1,6 +1,6 @@
+import type { ModelChoice } from '@/domain/conversation';
 import type { LocalModel } from '@/domain/local-model';
 import { isSameModel, type ModelRef, type ServerModel } from '@/domain/model';
-import type { ModelChoice } from '@/generation/generation-manager';
 
 export type ModelCapability = 'imageGeneration' | 'vision' | 'tools' | 'onDevice';
 

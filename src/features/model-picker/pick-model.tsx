@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { showSheet } from '@/components/sheet/sheet-queue';
 import { LoadingState } from '@/components/ui/loading-state';
+import type { ModelChoice } from '@/domain/conversation';
 import type { Scope } from '@/domain/scope';
-import type { ModelChoice } from '@/generation/generation-manager';
 import { playHaptic } from '@/platform/haptics';
 import { useIsOnline } from '@/runtime/site-hooks';
 
