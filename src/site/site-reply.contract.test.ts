@@ -36,6 +36,23 @@ describe.each(PROTOCOLS)('streamReply over %s', (protocol) => {
     );
   });
 
+  test('sends only the start of a large earlier tool call', async () => {
+    const content = 'word '.repeat(100_000);
+    const call = { tool: 'wp_create_post', args: { content }, result: content, mutating: true };
+    const toolCalls = [{ ...call, status: 'done' as const, isUndone: false }];
+    const messages = [
+      createMessage('user', 'One'),
+      { ...createMessage('assistant', 'Two'), toolCalls },
+      createMessage('user', 'Three'),
+    ];
+
+    expect(await fixture.startReply({ messages }).ending).toBeNull();
+
+    const sentText = JSON.stringify(fixture.site.requestLog.map(({ body }) => body));
+    expect(sentText).toContain('wp_create_post');
+    expect(sentText.length).toBeLessThan(10_000);
+  });
+
   test('keeps reasoning apart from the text', async () => {
     fixture.site.model.queueReply({ type: 'reasoning', text: 'Weighing it up.' }, 'Yes.');
     const reply = fixture.startReply();

@@ -3,13 +3,17 @@ import type { MessageRole } from '@/domain/message';
 import type { ToolCallStatus, ToolInvocation, ToolOutcome } from '@/domain/tool-call';
 
 import type { SitePromptMessage } from '../site-client';
+import {
+  MAX_HISTORY_VALUE_LENGTH,
+  stringifyToolValue,
+  truncateToolValue,
+} from '../truncate-tool-value';
 
 /** The plugin drops older messages silently. */
 const MAX_HISTORY_LENGTH = 100;
 
 /** In characters. An outcome must also fit the plugin's limit of 32,000 for `newMessage`. */
 const MAX_OUTCOME_LENGTH = 16_000;
-const MAX_RECORD_VALUE_LENGTH = 2_000;
 
 const STATUS_DESCRIPTIONS: Record<ToolCallStatus, string> = {
   done: 'ran once',
@@ -68,18 +72,15 @@ export function formatCallOutcome(tool: string, outcome: ToolOutcome | null): st
 }
 
 function formatCallRecord(call: SitePromptMessage['toolCalls'][number]): string {
-  const args = formatValue(call.args, MAX_RECORD_VALUE_LENGTH);
+  const args = formatValue(call.args, MAX_HISTORY_VALUE_LENGTH);
   const output =
-    call.result === null ? '' : ` Output: ${formatValue(call.result, MAX_RECORD_VALUE_LENGTH)}`;
+    call.result === null ? '' : ` Output: ${formatValue(call.result, MAX_HISTORY_VALUE_LENGTH)}`;
   const undoNote = call.isUndone ? ', and the user has since undone it' : '';
   return `[Record from the app: ${call.tool} with ${args} ${STATUS_DESCRIPTIONS[call.status]}${undoNote}.${output}]`;
 }
 
 function formatValue(value: JsonValue, maxLength: number): string {
-  const text = typeof value === 'string' ? value : JSON.stringify(value);
-  if (text.length <= maxLength) return text;
-  // PHP rejects a JSON body that holds half of a surrogate pair.
-  return `${text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, '')}… (truncated)`;
+  return stringifyToolValue(truncateToolValue(value, maxLength));
 }
 
 function joinParagraphs(paragraphs: string[]): string {

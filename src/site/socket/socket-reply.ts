@@ -18,6 +18,7 @@ import type {
   SiteReplyRequest,
   ToolDecision,
 } from '../site-client';
+import { MAX_HISTORY_VALUE_LENGTH, truncateToolValue } from '../truncate-tool-value';
 import { createChatError } from './socket-failures';
 import * as schemas from './socket-schemas';
 import { createToolEventHandler } from './tool-event-handler';
@@ -147,7 +148,11 @@ function toSendPayload({ modelId, messages, ...request }: SiteReplyRequest): obj
       role,
       text,
       attachmentUrls: uploads.map((upload) => upload.url),
-      toolCalls,
+      toolCalls: toolCalls.map((call) => ({
+        ...call,
+        args: truncateToolValue(call.args, MAX_HISTORY_VALUE_LENGTH),
+        result: truncateToolValue(call.result, MAX_HISTORY_VALUE_LENGTH),
+      })),
     })),
   };
 }
