@@ -26,6 +26,13 @@
         scrollbar-width: none;
       }
     </style>
+    <script>
+      // react-native-web's lists render more rows from an idle callback, which a busy Chromium may
+      // never run. On a phone they use a timer.
+      const requestIdle = requestIdleCallback;
+      window.requestIdleCallback = (callback, options = { timeout: 50 }) =>
+        requestIdle(callback, options);
+    </script>
   </head>
   <body>
     <div id="root"></div>
