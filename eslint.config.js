@@ -49,6 +49,7 @@ module.exports = defineConfig([
         'error',
         { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@/', '^@dev/'], ['^\\.']] },
       ],
+      'import/no-unresolved': ['error', { ignore: ['sqlite3\\.mjs$'] }],
       // tsc checks these, in a fraction of the time.
       'import/namespace': 'off',
       'import/named': 'off',

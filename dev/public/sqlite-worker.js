@@ -1,4 +1,5 @@
 // Runs SQLite with FTS5 for the preview. The database persists in the origin's private file system.
+// dev/preview-server.ts copies the imported file into place.
 import loadSqlite from './sqlite/sqlite3.mjs';
 
 // The default OPFS backend, which is unused here, warns that the page is not cross-origin isolated.
