@@ -27,6 +27,7 @@ export async function streamCompletion(
 ): Promise<CompletionOutcome> {
   let text = '';
   let reasoning = '';
+  let isSettled = false;
 
   function reportOutput(output: ParsedOutput): void {
     // Trimming hides the empty thought block that Gemma 4 emits.
@@ -45,6 +46,15 @@ export async function streamCompletion(
   }
 
   const stopCompletion = (): void => void context.stopCompletion();
+
+  function handleToken(output: ParsedOutput): void {
+    // The result can overtake queued tokens, whose shorter text would then replace it.
+    if (isSettled) return;
+    // llama.rn loses a stop that arrives while it formats the prompt, so a late token repeats it.
+    if (signal.aborted) stopCompletion();
+    else reportOutput(output);
+  }
+
   signal.addEventListener('abort', stopCompletion);
   try {
     const result = await context.completion(
@@ -55,8 +65,7 @@ export async function streamCompletion(
         enable_thinking: isReasoningEnabled,
         thinking_budget_tokens: MAX_REASONING_TOKEN_COUNT,
       },
-      // llama.rn loses a stop that arrives while it formats the prompt, so a late token repeats it.
-      (output) => (signal.aborted ? stopCompletion() : reportOutput(output)),
+      handleToken,
     );
     if (!signal.aborted) reportOutput(result);
     if (!result.context_full) return { text, overflow: null };
@@ -65,6 +74,7 @@ export async function streamCompletion(
     if (PROMPT_OVERFLOW_MESSAGE.test(String(error))) return { text, overflow: 'prompt' };
     throw error;
   } finally {
+    isSettled = true;
     signal.removeEventListener('abort', stopCompletion);
   }
 }

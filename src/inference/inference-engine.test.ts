@@ -47,6 +47,17 @@ test('a model stays loaded between replies', async () => {
   expect(llama.lifecycle).toEqual(['load']);
 });
 
+test('a token that arrives after the result does not shorten the reply', async () => {
+  const reply = startReply(runner, model);
+  const completion = await llama.waitForCompletion();
+  completion.finish({ content: 'Hello there' });
+  await reply.completion;
+
+  completion.emit({ content: 'Hello' });
+
+  expect(reply.events.at(-1)).toEqual({ type: 'textDelta', text: 'Hello there' });
+});
+
 test('a reply for another model waits, then loads it after the release of the first', async () => {
   const otherModel = await installModel(files, VISION_MODEL_ID);
   const first = startReply(runner, model);

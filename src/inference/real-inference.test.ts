@@ -1,4 +1,5 @@
 import { renameSync } from 'node:fs';
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 
 import type { LocalModel } from '@/domain/local-model';
 import {
@@ -47,6 +48,10 @@ const loadContext: LoadLlamaContext = async (params) => {
     async completion(completionParams, onToken) {
       const sampling = { top_k: 1, n_predict: replyTokenLimit };
       const result = await context.completion({ ...completionParams, ...sampling }, onToken);
+      // llama.node queues tokens apart from the result. Two immediates span the poll phase that
+      // delivers them.
+      await waitForImmediate();
+      await waitForImmediate();
       results.push({
         promptTokenCount: result.tokens_evaluated,
         processedTokenCount: result.timings.prompt_n,
