@@ -3,8 +3,11 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Database } from '@/db/database';
 import { readDraftText, saveDraftText } from '@/db/drafts';
 
-/** Counted from the first unsaved keystroke, so continuous typing is saved too. */
-const SAVE_DELAY_MS = 400;
+/**
+ * Counted from the first unsaved keystroke, so continuous typing is saved too. With a reply's
+ * checkpoints, this stays within two writes a second.
+ */
+const SAVE_DELAY_MS = 1000;
 
 export interface DraftOptions {
   initialText?: string;
