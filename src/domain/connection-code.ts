@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { FailureError } from './failure';
+import { parseJson } from './json';
 import { parseWebAddress, trimPastedText } from './web-address';
 
 /** A validated QR payload. `url` is normalized and has no trailing slash. */
@@ -53,19 +54,17 @@ export function normalizeSiteUrl(address: string): string {
   return origin + pathname.replace(ENTRY_POINT_PATTERN, '').replace(/\/+$/, '');
 }
 
-function parseJson(text: string): unknown {
-  try {
-    // Notes and mail apps turn straight quotes into typographic ones, and wrap long lines.
-    return JSON.parse(text.replace(/[“”]/g, '"').replace(/\s*\n\s*/g, ''));
-  } catch {
-    throw createUnknownCodeError();
-  }
+/** Notes and mail apps turn straight quotes into typographic ones, and wrap long lines. */
+function normalizePastedJson(text: string): string {
+  return trimPastedText(text)
+    .replace(/[“”]/g, '"')
+    .replace(/\s*\n\s*/g, '');
 }
 
 /** Parses the text of a QR code. Throws a `FailureError`. */
 export function parseConnectionCode(text: string): ConnectionCode {
   if (text.length > MAX_CODE_LENGTH) throw createUnknownCodeError();
-  const json = parseJson(trimPastedText(text));
+  const json = parseJson(normalizePastedJson(text));
   if (versionSchema.safeParse(json).success) {
     throw createCodeError('This code needs a newer Quoin', 'Update the app, then scan it again.');
   }

@@ -13,6 +13,11 @@ export function parseJson(text: string): JsonValue | undefined {
   }
 }
 
+/** A string as it is, and any other value as JSON. */
+export function stringifyValue(value: JsonValue): string {
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
 /** Sites and models send objects and arrays either as they are or encoded in a string. */
 export function decodeJson(value: JsonValue | undefined): JsonValue {
   const isEncoded = typeof value === 'string' && /^\s*[[{]/.test(value);

@@ -1,4 +1,4 @@
-import { decodeJson, type JsonObject, type JsonValue } from '../json';
+import { decodeJson, type JsonObject, type JsonValue, stringifyValue } from '../json';
 
 export function isJsonObject(value: JsonValue | undefined): value is JsonObject {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -16,7 +16,7 @@ export function readObjects(value: JsonValue | undefined): JsonObject[] {
 
 export function readText(value: JsonValue | undefined): string {
   if (value === undefined || value === null) return '';
-  return typeof value === 'string' ? value : JSON.stringify(value);
+  return stringifyValue(value);
 }
 
 /** The negation of PHP's `empty()`, by which the site reads a flag: the string "false" is true. */

@@ -1,13 +1,9 @@
-import type { JsonValue } from '@/domain/json';
+import { type JsonValue, stringifyValue } from '@/domain/json';
 import type { MessageRole } from '@/domain/message';
 import type { ToolCallStatus, ToolInvocation, ToolOutcome } from '@/domain/tool-call';
 
 import type { SitePromptMessage } from '../site-client';
-import {
-  MAX_HISTORY_VALUE_LENGTH,
-  stringifyToolValue,
-  truncateToolValue,
-} from '../truncate-tool-value';
+import { MAX_HISTORY_VALUE_LENGTH, truncateToolValue } from '../truncate-tool-value';
 
 /** The plugin drops older messages silently. */
 const MAX_HISTORY_LENGTH = 100;
@@ -80,7 +76,7 @@ function formatCallRecord(call: SitePromptMessage['toolCalls'][number]): string 
 }
 
 function formatValue(value: JsonValue, maxLength: number): string {
-  return stringifyToolValue(truncateToolValue(value, maxLength));
+  return stringifyValue(truncateToolValue(value, maxLength));
 }
 
 function joinParagraphs(paragraphs: string[]): string {
